@@ -1,0 +1,19 @@
+const UNIT_PATTERN = /^(#|(unit|apt|apartment|suite|ste|lot|bldg|building|floor)\b)/i
+
+/** Splits "15 Alder Ct, Unit 4, Austin, TX" after the unit. */
+export function splitAddress(address: string): { street: string; locality: string } {
+  const parts = address
+    .split(',')
+    .map((part) => part.trim())
+    .filter(Boolean)
+  let streetPartCount = 1
+  while (UNIT_PATTERN.test(parts[streetPartCount] ?? '')) streetPartCount += 1
+  return {
+    street: parts.slice(0, streetPartCount).join(', ') || address,
+    locality: parts.slice(streetPartCount).join(', '),
+  }
+}
+
+export function getStreet(address: string): string {
+  return splitAddress(address).street
+}
