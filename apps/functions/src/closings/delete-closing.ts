@@ -1,0 +1,62 @@
+import {
+  canManageClosing,
+  type ClosingDocument,
+  describeManagers,
+  KeydayError,
+} from '@keyday/shared'
+import { getFirestore } from 'firebase-admin/firestore'
+import { defineCallable } from '../callable/define-callable'
+import { type DeletingClosing, loadVisibleClosing } from '../callable/define-closing-callable'
+import { decodeDocuments, getClosingRef } from '../database'
+import { getDiscardedFileRef } from '../documents/discarded-files'
+import { listAccessFieldRefs, updateAccessFields } from './access-fields'
+
+/** Each step is idempotent, and the closing is deleted last, so an interrupted run can be repeated. */
+async function finishDeletion({
+  id,
+  deletedBy,
+}: Pick<DeletingClosing, 'id' | 'deletedBy'>): Promise<void> {
+  const firestore = getFirestore()
+  const closingRef = getClosingRef(id)
+
+  const batch = firestore.batch()
+  for (const { fileKey } of decodeDocuments<ClosingDocument>(
+    await closingRef.collection('documents').get(),
+  )) {
+    if (fileKey !== null) batch.set(getDiscardedFileRef(deletedBy, fileKey), { fileKey })
+  }
+  await batch.commit()
+
+  const collections = await closingRef.listCollections()
+  await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)))
+  await closingRef.delete()
+}
+
+export async function finishInterruptedDeletions(): Promise<void> {
+  const snapshot = await getFirestore()
+    .collection('closings')
+    .where('status', '==', 'deleting')
+    .get()
+  for (const closing of decodeDocuments<DeletingClosing>(snapshot)) await finishDeletion(closing)
+}
+
+export const deleteClosing = defineCallable('deleteClosing', async ({ closingId }, caller) => {
+  const deletedBy = await getFirestore().runTransaction(async (transaction) => {
+    const closing = await loadVisibleClosing(transaction, closingId, caller)
+    if (!canManageClosing(caller, closing)) {
+      throw new KeydayError('permission-denied', describeManagers('delete it'))
+    }
+    if (closing.status === 'deleting') return closing.deletedBy
+
+    // Empty access fields hide the children from every query until they are deleted.
+    const childRefs = await listAccessFieldRefs(transaction, closingId)
+    updateAccessFields(transaction, childRefs, {
+      workspaceId: '',
+      memberIds: [],
+      closingActive: false,
+    })
+    transaction.update(getClosingRef(closingId), { status: 'deleting', deletedBy: caller.id })
+    return caller.id
+  })
+  await finishDeletion({ id: closingId, deletedBy })
+})

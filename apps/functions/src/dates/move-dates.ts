@@ -1,0 +1,58 @@
+import {
+  DATE_MOVE_CONFLICT_MESSAGE,
+  type DateMove,
+  getDateMoveError,
+  hasFields,
+  type HistoryChange,
+  KEY_DATES,
+  KeydayError,
+  type MovedItem,
+  planDateMove,
+} from '@keyday/shared'
+import type { ClosingTransaction } from '../callable/closing-transaction'
+import { defineClosingCallable } from '../callable/define-closing-callable'
+import { recordHistory } from '../closings/history'
+import { getClosingTarget } from '../closings/update-closing'
+import { getKeyDateTarget } from './mark-dates'
+
+function toItemChange({ label, from, schedule }: MovedItem): HistoryChange {
+  return { field: 'dueDate', from, to: schedule.dueDate, itemLabel: label }
+}
+
+function recordMove(transaction: ClosingTransaction, move: DateMove, reason: string | null): void {
+  const { closing } = transaction
+  for (const { name, from, to } of move.keyDates) {
+    const dependents = move.items.filter(({ schedule }) => schedule.anchorDate === name)
+    const changes = [{ field: KEY_DATES[name].field, from, to }, ...dependents.map(toItemChange)]
+    recordHistory(transaction, getKeyDateTarget(name), { action: 'changed', changes, reason })
+  }
+  if (move.changes.holidays) {
+    const otherItems = move.items.filter(
+      ({ schedule }) => !move.keyDates.some(({ name }) => name === schedule.anchorDate),
+    )
+    const changes = [
+      { field: 'holidays', from: closing.holidays, to: move.changes.holidays },
+      ...otherItems.map(toItemChange),
+    ]
+    recordHistory(transaction, getClosingTarget(closing), { action: 'changed', changes, reason })
+  }
+}
+
+export const moveDates = defineClosingCallable(
+  'moveDates',
+  async ({ changes, fingerprint, reason }, transaction) => {
+    const move = planDateMove(await transaction.loadItems(), changes)
+    if (!hasFields(move.changes)) return
+
+    const error = getDateMoveError(transaction.caller.role, move)
+    if (error) throw new KeydayError('permission-denied', error)
+    if (move.fingerprint !== fingerprint)
+      throw new KeydayError('aborted', DATE_MOVE_CONFLICT_MESSAGE)
+
+    transaction.updateClosing(move.closingUpdate)
+    for (const { collection, id, schedule } of move.items) {
+      transaction.updateChild(collection, id, { dueDate: schedule.dueDate })
+    }
+    recordMove(transaction, move, reason || null)
+  },
+)

@@ -1,0 +1,92 @@
+import {
+  type ClosingDocument,
+  type DraftMessage,
+  findStaleReason,
+  getChaseCooldownMs,
+  KeydayError,
+} from '@keyday/shared'
+import type { ClosingTransaction } from '../callable/closing-transaction'
+import { defineClosingCallable } from '../callable/define-closing-callable'
+import { recordHistory } from '../closings/history'
+import { getLastMessageFields, listPendingDrafts } from '../threads/thread-state'
+import { assertNoBankDetails, assertPending, assertRevision, requireDraft } from './pending-draft'
+
+/** Ends the pending state of `draft`: sent if `approval` is given, otherwise discarded. */
+async function resolveDraft(
+  transaction: ClosingTransaction,
+  draft: DraftMessage,
+  documents: ClosingDocument[],
+  approval: DraftMessage['approval'],
+): Promise<void> {
+  const pendingDrafts = await listPendingDrafts(transaction, draft.threadId)
+  transaction.updateChild('messages', draft.id, {
+    draftStatus: approval ? 'sent' : 'discarded',
+    approval,
+  })
+  transaction.updateChild('threads', draft.threadId, {
+    ...getLastMessageFields(
+      transaction,
+      `${approval ? 'Sent' : 'Discarded'}: ${draft.draftSubject}`,
+    ),
+    hasPendingDraft: pendingDrafts.some(({ id }) => id !== draft.id),
+  })
+  for (const { id } of documents) {
+    transaction.updateChild('documents', id, {
+      pendingDraftId: null,
+      ...(approval && { lastChasedAt: approval.approvedAt }),
+    })
+  }
+}
+
+export const approveDraft = defineClosingCallable(
+  'approveDraft',
+  async ({ messageId, expectedRevision, approvalId }, transaction) => {
+    const { caller, now } = transaction
+    const [draft, contents] = await Promise.all([
+      requireDraft(transaction, messageId),
+      transaction.loadContents(),
+    ])
+    if (draft.approval?.id === approvalId && draft.approval.userId === caller.id) return
+    assertPending(draft)
+    assertRevision(draft, expectedRevision)
+    assertNoBankDetails(draft)
+    const staleReason = findStaleReason(draft, contents)
+    if (staleReason) throw new KeydayError('aborted', staleReason)
+    const chasedDocuments = contents.documents.filter(({ id }) =>
+      draft.draftDocumentIds.includes(id),
+    )
+    if (chasedDocuments.some((document) => getChaseCooldownMs(document, now) > 0)) {
+      throw new KeydayError(
+        'failed-precondition',
+        'A document can be chased only once in 24 hours.',
+      )
+    }
+
+    await resolveDraft(transaction, draft, chasedDocuments, {
+      id: approvalId,
+      userId: caller.id,
+      approvedAt: now,
+    })
+    recordHistory(
+      transaction,
+      { subject: 'draft', subjectId: messageId, label: draft.draftSubject },
+      {
+        action: 'approved',
+        changes: [{ field: 'draftTo', from: null, to: draft.draftTo }],
+      },
+    )
+  },
+)
+
+export const discardDraft = defineClosingCallable(
+  'discardDraft',
+  async ({ messageId }, transaction) => {
+    const [draft, chasedDocuments] = await Promise.all([
+      requireDraft(transaction, messageId),
+      transaction.listChildren('documents', { pendingDraftId: messageId }),
+    ])
+    if (draft.draftStatus === 'discarded') return
+    assertPending(draft)
+    await resolveDraft(transaction, draft, chasedDocuments, null)
+  },
+)

@@ -1,0 +1,61 @@
+import { type Party, pickChangedFields, type RemovedParty } from '@keyday/shared'
+import type { ClosingTransaction } from '../callable/closing-transaction'
+import { defineClosingCallable } from '../callable/define-closing-callable'
+import { type HistoryTarget, recordChanges, recordRemoval } from '../closings/history'
+
+function getPartyTarget({ id, name }: Party): HistoryTarget {
+  return { subject: 'party', subjectId: id, label: name }
+}
+
+export async function listRemovedParties(transaction: ClosingTransaction): Promise<RemovedParty[]> {
+  const entries = await transaction.listChildren('history', { subject: 'party', action: 'removed' })
+  return entries.map(({ label, changes }) => ({
+    name: label,
+    role: String(changes.find(({ field }) => field === 'role')?.from),
+  }))
+}
+
+export const updateParty = defineClosingCallable(
+  'updateParty',
+  async ({ partyId, changes }, transaction) => {
+    const party = await transaction.requireChild('parties', partyId)
+    const update = pickChangedFields(party, changes)
+
+    if (update.role !== undefined) {
+      for (const { id } of await transaction.listChildren('documents', {
+        requestedFromPartyId: partyId,
+      })) {
+        transaction.updateChild('documents', id, { requestedFromRole: update.role })
+      }
+    }
+    const hadContactDetails =
+      party.email !== null || party.phone !== null || party.contactChangedAt !== null
+    const isContactChange = hadContactDetails && ('email' in update || 'phone' in update)
+    transaction.updateChild('parties', partyId, {
+      ...update,
+      ...(isContactChange && { contactChangedAt: transaction.now }),
+    })
+    recordChanges(transaction, getPartyTarget(party), party, update)
+  },
+)
+
+export const deleteParty = defineClosingCallable(
+  'deleteParty',
+  async ({ partyId }, transaction) => {
+    const [party, documents] = await Promise.all([
+      transaction.findChild('parties', partyId),
+      transaction.listChildren('documents', { requestedFromPartyId: partyId }),
+    ])
+    if (!party) return
+
+    // The requests stay addressed to the role, so that a replacement party inherits them.
+    for (const { id } of documents) {
+      transaction.updateChild('documents', id, {
+        requestedFromPartyId: null,
+        requestedFromRole: party.role,
+      })
+    }
+    transaction.deleteChild('parties', partyId)
+    recordRemoval(transaction, getPartyTarget(party), party, ['role', 'email', 'phone'])
+  },
+)

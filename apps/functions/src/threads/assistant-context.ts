@@ -1,0 +1,43 @@
+import type { AssistantContext } from '@keyday/assistant'
+import type { User, Workspace } from '@keyday/shared'
+import type { ClosingTransaction } from '../callable/closing-transaction'
+import { decodeDocument, getWorkspaceRef } from '../database'
+import { listRemovedParties } from '../parties/edit-party'
+import { getLocalDate, resolveTimeZone } from '../time-zone'
+
+type AssistantRecords = Pick<
+  AssistantContext,
+  'parties' | 'tasks' | 'documents' | 'removedParties' | 'workspaceName'
+>
+
+export async function loadAssistantRecords(
+  transaction: ClosingTransaction,
+): Promise<AssistantRecords> {
+  const [parties, tasks, documents, removedParties, workspace] = await Promise.all([
+    transaction.listChildren('parties'),
+    transaction.listChildren('tasks', { done: false }),
+    transaction.listChildren('documents'),
+    listRemovedParties(transaction),
+    getWorkspaceRef(transaction.closing.workspaceId)
+      .get()
+      .then(decodeDocument<Workspace>),
+  ])
+  return { parties, tasks, documents, removedParties, workspaceName: workspace?.name ?? '' }
+}
+
+export function buildAssistantContext(
+  { closing, caller, now }: ClosingTransaction,
+  records: AssistantRecords,
+  users: User[],
+): AssistantContext {
+  const timeZone = resolveTimeZone(caller, users)
+  return {
+    ...records,
+    closing,
+    now,
+    timeZone,
+    today: getLocalDate(now, timeZone),
+    senderName: caller.name,
+    userNamesById: Object.fromEntries(users.map(({ id, name }) => [id, name])),
+  }
+}
