@@ -47,9 +47,14 @@ service cloud.firestore {
       return data.keys().toSet() == keys.toSet();
     }
 
+    // A pattern counts code points, as the Zod schemas do. size() counts UTF-16 code units.
     function isLine(value) {
+      return value.matches('[^ \\p{Cc}]\\P{Cc}{0,199}');
+    }
+
+    function isEmail(value) {
       return value.size() <= 200
-        && value.matches('\\S[^\\r\\n]*');
+        && value.matches("[-a-z0-9_'+]+([.][-a-z0-9_'+]+)*@([a-z0-9][-a-z0-9]*[.])+[a-z]{2,}");
     }
 
     // Evaluation fails, and so denies, for a day that does not exist.
@@ -57,14 +62,19 @@ service cloud.firestore {
       return timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10]));
     }
 
-    function isDateOrNull(value) {
-      return value == null
-        || (value.matches('20\\d\\d-\\d\\d-\\d\\d')
-          && parseDate(value) is timestamp);
+    function isDate(value) {
+      return value.matches('\\d{4}-\\d{2}-\\d{2}')
+        && parseDate(value) is timestamp;
     }
 
+    function isDateOrNull(value) {
+      return value == null
+        || (isDate(value) && value[0:2] == '20');
+    }
+
+    // `value is int` would deny -0, which the JavaScript SDK sends as a double.
     function isIntegerBetween(value, minimum, maximum) {
-      return value is int
+      return value == int(value)
         && value >= minimum
         && value <= maximum;
     }
@@ -91,7 +101,7 @@ service cloud.firestore {
 
     // Callables and links accept only IDs of this form.
     function isValidId(id) {
-      return id.matches('[A-Za-z0-9][-A-Za-z0-9_]{0,99}');
+      return id.matches('[A-Za-z0-9][-A-Za-z0-9_]{0,127}');
     }
 
     function isNewChild(data, closingId, childId, keys) {
@@ -101,24 +111,31 @@ service cloud.firestore {
         && hasExactKeys(data, keys.concat(['ownerId', 'createdAt', 'closingId', 'workspaceId', 'memberIds', 'closingActive']));
     }
 
+    // Rules cannot count business days, so they check the revision that `dueDate` was derived from.
+    // The offset can move `dueDate` outside the years that isDateOrNull accepts.
     function hasValidAnchor(data, closingId) {
       return data.anchorDate in ['effective', 'option', 'appraisal', 'financing', 'walkthrough', 'signing', 'funding']
         && isIntegerBetween(data.offsetDays, -365, 365)
+        && (data.dueDate == null || isDate(data.dueDate))
         && data.datesRevision == getClosing(closingId).datesRevision;
     }
 
+    function hasFixedSchedule(data) {
+      return data.anchorDate == null
+        && data.offsetDays == null
+        && isDateOrNull(data.dueDate);
+    }
+
     function hasValidSchedule(data, closingId) {
-      return isDateOrNull(data.dueDate)
-        && data.counting in ['calendar', 'rolling', 'business', 'disclosure']
+      return data.counting in ['calendar', 'rolling', 'business', 'disclosure']
         && data.datesRevision is int
-        && (data.anchorDate == null ? data.offsetDays == null : hasValidAnchor(data, closingId));
+        && (hasFixedSchedule(data) || hasValidAnchor(data, closingId));
     }
 
     function hasPermittedDates(data) {
       let role = getCaller().role;
-      let otherDates = [data.effectiveDate, data.optionPeriodEnd, data.appraisalDate, data.financingDeadline, data.walkthroughDate, data.signingDate];
       return (role != 'agent' || data.fundingDate == null)
-        && (role != 'title_escrow' || otherDates.hasOnly([null]));
+        && (role != 'title_escrow' || [data.effectiveDate, data.optionPeriodEnd, data.appraisalDate, data.financingDeadline, data.walkthroughDate, data.signingDate].hasOnly([null]));
     }
 
     // Rules cannot convert time zones, so the day counts once it has begun anywhere (UTC+14).
@@ -156,8 +173,7 @@ service cloud.firestore {
       return isNewChild(data, closingId, partyId, ['name', 'role', 'email', 'phone', 'contactChangedAt'])
         && isLine(data.name)
         && isPartyRole(data.role)
-        && (data.email == null || isLine(data.email))
-        && (data.email == null || data.email.matches("[-a-z0-9_'+.]+@[-a-z0-9.]+"))
+        && (data.email == null || isEmail(data.email))
         && (data.phone == null || data.phone.matches('[-+0-9 ()]{10,24}( ext[.] [0-9]{1,10})?'))
         && data.contactChangedAt == null;
     }
@@ -178,8 +194,10 @@ service cloud.firestore {
         : data.requestedFromRole == get(/databases/$(database)/documents/closings/$(closingId)/parties/$(data.requestedFromPartyId)).data.role;
     }
 
+    // The server derives the ID of the document's chase thread from `documentId`.
     function isNewDocumentRequest(data, closingId, documentId) {
       return isNewChild(data, closingId, documentId, ['name', 'status', 'requestedFromPartyId', 'requestedFromRole', 'fileKey', 'mimeType', 'sizeBytes', 'uploadedBy', 'uploadedAt', 'lastChasedAt', 'returnedReason', 'pendingDraftId', 'dueDate', 'anchorDate', 'offsetDays', 'counting', 'datesRevision'])
+        && isValidId('document-' + documentId)
         && isLine(data.name)
         && hasValidSchedule(data, closingId)
         && hasValidSource(data, closingId)
