@@ -6,7 +6,9 @@ export function splitAddress(address: string): { street: string; locality: strin
     .split(',')
     .map((part) => part.trim())
     .filter(Boolean)
-  let streetPartCount = 1
+  const [firstPart = '', secondPart = ''] = parts
+  const startsWithUnit = UNIT_PATTERN.test(firstPart) && /^\d/.test(secondPart)
+  let streetPartCount = startsWithUnit ? 2 : 1
   while (UNIT_PATTERN.test(parts[streetPartCount] ?? '')) streetPartCount += 1
   return {
     street: parts.slice(0, streetPartCount).join(', ') || address,

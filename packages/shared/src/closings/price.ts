@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits'
 
 const PRICE_PATTERN =
-  /^(?:us)?\$? ?(?<whole>\d{1,3}(?:,\d{3})+|\d{1,3}(?: \d{3})+|\d+)(?:\.(?<fraction>\d*))? ?(?<unit>k|thousand|m|mm|mil|million)?(?: ?(?:usd|dollars|\$))?$/
+  /^(?:usd? ?)?\$? ?(?=\.?\d)(?<whole>[1-9]\d{0,2}(?:(?:,\d{3})+|(?: \d{3})+)|\d*)(?:\.(?<fraction>\d*))? ?(?<unit>k|thousand|m|mm|mil|million)?(?: ?(?:usd|dollars|\$))?$/
 
 /** Returns how many decimal places separate `unit` from cents. */
 function getCentsExponent(unit: string | undefined): number {

@@ -14,8 +14,16 @@ export function getOutgoingBody(draft: OutgoingDraft): string {
   return draft.draftChannel === 'email' ? `${draft.body}\n\n${WIRE_FRAUD_WARNING}` : draft.body
 }
 
+/** `encodeURIComponent` throws on a lone surrogate, and Hermes may lack `toWellFormed`. */
+function encodeText(text: string): string {
+  const characters = [...text].map((character) =>
+    /^[\uD800-\uDFFF]$/.test(character) ? '\uFFFD' : character,
+  )
+  return encodeURIComponent(characters.join(''))
+}
+
 function encodeEmail(email: string): string {
-  return email.split('@').map(encodeURIComponent).join('@')
+  return email.split('@').map(encodeText).join('@')
 }
 
 function splitPhone(phone: string): string[] {
@@ -27,8 +35,20 @@ export function buildCallUrl(phone: string): string {
   return `tel:${splitPhone(phone).join(',')}`
 }
 
+function joinSmsNumbers(phones: string[]): string {
+  return phones.map((phone) => splitPhone(phone)[0]).join(',')
+}
+
 export function buildSmsUrl(phones: string[]): string {
-  return `sms:${phones.map((phone) => splitPhone(phone)[0]).join(',')}`
+  return `sms:${joinSmsNumbers(phones)}`
+}
+
+/** Messages on iOS expects `&` before the body, and multiple recipients in `addresses`. */
+function buildSmsDraftUrl(phones: string[], body: string, platform: string): string {
+  const bodyParameter = `body=${encodeText(body)}`
+  if (platform !== 'ios') return `${buildSmsUrl(phones)}?${bodyParameter}`
+  if (phones.length === 1) return `${buildSmsUrl(phones)}&${bodyParameter}`
+  return `sms://open?addresses=${joinSmsNumbers(phones)}&${bodyParameter}`
 }
 
 export function buildEmailUrl(emails: string[]): string {
@@ -39,11 +59,7 @@ export function buildEmailUrl(emails: string[]): string {
 export function buildOutgoingUrl(draft: OutgoingDraft, platform: string): string {
   const addresses = draft.draftRecipients.map(({ address }) => address)
   const body = getOutgoingBody(draft)
-  if (draft.draftChannel === 'sms') {
-    // Messages on iOS expects `&` before the body.
-    const separator = platform === 'ios' ? '&' : '?'
-    return `${buildSmsUrl(addresses)}${separator}body=${encodeURIComponent(body)}`
-  }
-  const subject = encodeURIComponent(collapseWhitespace(draft.draftSubject))
-  return `${buildEmailUrl(addresses)}?subject=${subject}&body=${encodeURIComponent(body.replace(/\r?\n/g, '\r\n'))}`
+  if (draft.draftChannel === 'sms') return buildSmsDraftUrl(addresses, body, platform)
+  const subject = encodeText(collapseWhitespace(draft.draftSubject))
+  return `${buildEmailUrl(addresses)}?subject=${subject}&body=${encodeText(body.replace(/\r\n?|\n/g, '\r\n'))}`
 }

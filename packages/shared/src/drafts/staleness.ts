@@ -7,6 +7,8 @@ import { getPartyAddress } from './recipients'
 export type DraftFactReference = Omit<DraftFact, 'value'>
 
 const DELETED = 'deleted'
+const DONE = 'done'
+const RECEIVED = 'received'
 
 export function readFactValue(
   { kind, targetId }: DraftFactReference,
@@ -23,28 +25,38 @@ export function readFactValue(
       return getKeyDate(closing, targetId as KeyDateName)
     case 'dateMet':
       return String(closing.metDates.includes(targetId as KeyDateName))
-    case 'taskDueDate':
+    case 'taskDueDate': {
+      const task = tasks.find(({ id }) => id === targetId)
+      if (!task) return DELETED
+      return task.done ? DONE : task.dueDate
+    }
     case 'documentDueDate': {
-      const records = kind === 'taskDueDate' ? tasks : documents
-      const record = records.find(({ id }) => id === targetId)
-      return record ? record.dueDate : DELETED
+      const document = documents.find(({ id }) => id === targetId)
+      return document ? document.dueDate : DELETED
     }
     case 'documentState': {
       const document = documents.find(({ id }) => id === targetId)
       if (!document) return DELETED
-      return document.status === 'requested' ? 'requested' : 'received'
+      if (document.status !== 'requested') return RECEIVED
+      const source = document.requestedFromPartyId ?? document.requestedFromRole
+      return source === null ? 'requested' : `requested:${source}`
     }
   }
 }
 
-function describeChangedFact({ kind, label }: DraftFact, currentValue: string | null): string {
+function describeChangedFact(
+  { kind, label, value }: DraftFact,
+  currentValue: string | null,
+): string {
   if (kind === 'address' || kind === 'status' || kind === 'side')
     return `The closing's ${kind} changed.`
   if (currentValue === DELETED) return `“${label}” was deleted.`
+  if (currentValue === DONE) return `“${label}” is now done.`
   if (kind === 'dateMet')
     return `“${label}” is ${currentValue === 'true' ? 'now' : 'no longer'} marked met.`
   if (kind !== 'documentState') return `The date for “${label}” moved.`
-  return currentValue === 'received' ? `“${label}” has arrived.` : `“${label}” is requested again.`
+  if (currentValue === RECEIVED) return `“${label}” has arrived.`
+  return value === RECEIVED ? `“${label}” is requested again.` : `The party for “${label}” changed.`
 }
 
 /** Returns why `draft` no longer matches `contents`, or `null` if it is current. */

@@ -115,19 +115,22 @@ export function getDateMoveError(role: UserRole, move: DateMove): string | null 
   return null
 }
 
-/** Returns the other closing-day dates that `role` may shift along with signing or funding. */
+/** Returns the unmet closing-day dates that `role` may shift along with signing or funding. */
 export function suggestRelatedMoves(
   closing: Closing,
   changes: Partial<ClosingDates>,
   role: UserRole,
 ): MovedKeyDate[] {
   const { keyDates } = planDateMove({ closing, tasks: [], documents: [] }, changes)
-  const primary = keyDates.find(({ name }) => name === 'signing' || name === 'funding')
+  const primary = keyDates.find(
+    ({ name, from, to }) => (name === 'signing' || name === 'funding') && from && to,
+  )
   if (!primary?.from || !primary.to) return []
   const shiftDays = countDaysBetween(primary.from, primary.to)
 
   return (['signing', 'funding', 'walkthrough'] as const)
     .filter((name) => canEditKeyDate(role, name) && !keyDates.some((moved) => moved.name === name))
+    .filter((name) => !closing.metDates.includes(name))
     .flatMap((name) => {
       const from = getKeyDate(closing, name)
       return from === null ? [] : [{ name, from, to: addCalendarDays(from, shiftDays) }]

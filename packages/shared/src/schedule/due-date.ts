@@ -29,6 +29,9 @@ export function rescheduleItem(
   const from = anchorDate && getKeyDate(dates, anchorDate)
   if (from === null) return { ...NO_SCHEDULE, dueDate }
 
+  const currentSchedule = resolveSchedule({ ...anchor, dueDate }, dates)
+  if (currentSchedule.dueDate === dueDate) return currentSchedule
+
   const calendarOffset = countDaysBetween(from, dueDate)
   if (Math.abs(calendarOffset) > LIMITS.offsetDays) {
     throw new KeydayError('invalid-argument', OFFSET_LIMIT_MESSAGE)

@@ -15,7 +15,7 @@ export function planTaskUpdate(
   const update = pickChangedFields<Partial<Task>>(task, {
     ...fields,
     ...(schedule && resolveSchedule(schedule, dates)),
-    ...(rescheduleTo && rescheduleItem(task, rescheduleTo, dates)),
+    ...(rescheduleTo && rescheduleItem(schedule ?? task, rescheduleTo, dates)),
   })
   if (update.done !== undefined) update.doneAt = update.done ? now : null
   return update

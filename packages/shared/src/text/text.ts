@@ -1,5 +1,9 @@
+/** Also removes the direction marks that surround text copied from a contact card. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}\u200B]+/gu, ' ').trim()
+  return text
+    .replace(/[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
+    .trim()
 }
 
 /** Returns a comparison key that ignores letter case, diacritics and spacing. */
@@ -14,7 +18,7 @@ export function normalizeText(text: string): string {
 export function splitWords(text: string): string[] {
   return normalizeText(text)
     .replace(/'/g, '')
-    .split(/[\s!-/:-@[-`{-~]+/)
+    .split(/[\s!-/:-@[-`{-~¡¿“”–—…]+/)
     .filter(Boolean)
 }
 
