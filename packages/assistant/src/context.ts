@@ -1,11 +1,13 @@
-import type {
-  CalendarDate,
-  ClosingContents,
-  DraftAddressing,
-  DraftMessage,
-  Instant,
-  MessageLink,
-  RemovedParty,
+import { TZDate } from '@date-fns/tz'
+import {
+  type CalendarDate,
+  type ClosingContents,
+  type DraftAddressing,
+  type DraftMessage,
+  type Instant,
+  type MessageLink,
+  type RemovedParty,
+  toCalendarDate,
 } from '@keyday/shared'
 
 /** Everything that a reply may use. It never includes data from another closing. */
@@ -35,4 +37,9 @@ export type Reply = TextReply | DraftReply
 
 export function createTextReply(body: string, links: MessageLink[] = []): TextReply {
   return { kind: 'text', body, links }
+}
+
+/** Returns the day of `instant` in the user's time zone. */
+export function getLocalDate(instant: Instant, { timeZone }: AssistantContext): CalendarDate {
+  return toCalendarDate(new TZDate(instant, timeZone))
 }

@@ -7,9 +7,11 @@ import {
   getFirstName,
   KEY_DATES,
   type KeyDateName,
+  LIMITS,
   type MessageLink,
   type Party,
   readFactValue,
+  truncateLine,
 } from '@keyday/shared'
 import { type AssistantContext, createTextReply, type Reply } from '../context'
 
@@ -22,17 +24,20 @@ export interface DraftContent {
 }
 
 const FULL_NAME_GREETING_PATTERN =
-  /&|\b(and|the|dr|mr|mrs|ms|llc|inc|co|company|trust|estate|title|escrow|bank|mortgage|lending|loans|realty|group|law|hoa|association|inspections?|team)\b/i
+  /[&,]|^\w\.? |^\w+\. |\b(and|the|dr|mr|mrs|ms|llc|inc|co|company|trust|estate|title|escrow|bank|mortgage|lending|loans|realty|group|law|hoa|association|inspections?|team|union|financial|services|management|insurance|surveying|properties|homes|corp|llp|pllc)\b/i
 
-/** Organizations, couples and names with an honorific are not shortened. */
-function getGreetingName({ name }: Party): string {
-  return FULL_NAME_GREETING_PATTERN.test(name) || name.includes(',') ? name : getFirstName(name)
+/** Organizations, couples and names with an honorific or a leading initial are not shortened. */
+function getGreetingName({ name }: Pick<Party, 'name'>): string {
+  return FULL_NAME_GREETING_PATTERN.test(name) ? name : getFirstName(name)
 }
 
 /** Lowercases a sentence-case name, and leaves one that may hold a proper noun or an acronym. */
 export function formatDocumentName({ name }: ClosingDocument): string {
-  const isSentenceCase = /^([A-Z][a-z-]+|(Buyer|Seller|Lender|Owner)['’]s)( [^A-Z]*)?$/.test(name)
-  return (isSentenceCase ? name.toLowerCase() : name).replace(/^the /, '')
+  const isSentenceCase =
+    /^(?!Texas|Florida)([A-Z][a-z][a-z-]+|(Buyer|Seller|Lender|Owner)['’]s)( [^A-Z]*)?$/.test(name)
+  return (isSentenceCase ? name.toLowerCase() : name)
+    .replace(/^the /i, '')
+    .replace(/^Signed /, 'signed ')
 }
 
 export function formatBullets(heading: string, lines: string[]): string | null {
@@ -70,10 +75,16 @@ export function buildDraft(content: DraftContent, context: AssistantContext): Re
     ({ id }) => !addressing.draftRecipients.some(({ partyId }) => partyId === id),
   )
   const paragraphs = [
-    `Hi ${formatList(parties.map(getGreetingName))},`,
+    `Hi ${formatList(addressing.draftRecipients.map(getGreetingName))},`,
     ...content.paragraphs,
     `Thank you,\n${context.senderName}, ${context.workspaceName}`,
   ]
+  const body = paragraphs.filter(Boolean).join('\n\n')
+  if (body.length > LIMITS.messageLength) {
+    return createTextReply(
+      'That is too much for one draft. A message holds at most 8,000 characters.',
+    )
+  }
   const facts: DraftFactReference[] = [
     ...content.facts,
     { kind: 'address', targetId: context.closing.id, label: 'Address' },
@@ -83,8 +94,8 @@ export function buildDraft(content: DraftContent, context: AssistantContext): Re
     kind: 'draft',
     request,
     ...addressing,
-    draftSubject: content.subject,
-    body: paragraphs.filter(Boolean).join('\n\n'),
+    draftSubject: truncateLine(content.subject, LIMITS.nameLength),
+    body,
     links: omittedParties.map((party) =>
       createContactLink(party, `Not included. Add ${missingDetail}.`),
     ),

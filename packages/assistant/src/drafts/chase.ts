@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz'
 import {
   canChaseDocument,
   capitalizeFirst,
@@ -15,9 +14,8 @@ import {
   type KeyDeadline,
   listUnmetDeadlines,
   type MessageLink,
-  toCalendarDate,
 } from '@keyday/shared'
-import { type AssistantContext, createTextReply, type Reply } from '../context'
+import { type AssistantContext, createTextReply, getLocalDate, type Reply } from '../context'
 import {
   buildDraft,
   createKeyDateFact,
@@ -48,7 +46,7 @@ function createDocumentLink({ id, name }: ClosingDocument): MessageLink {
   return { kind: 'document', targetId: id, label: name, detail: 'Open document', isLate: false }
 }
 
-/** Returns the first upcoming key date on or after the document's due date. */
+/** Returns the document's anchor if that is still ahead, or else signing or funding. */
 function findBlockedDeadline(
   { dueDate, anchorDate }: ClosingDocument,
   { closing, today }: AssistantContext,
@@ -56,21 +54,21 @@ function findBlockedDeadline(
   const deadlines = listUnmetDeadlines(closing).filter(
     ({ date }) => date >= today && date >= (dueDate ?? today),
   )
-  return deadlines.find(({ name }) => name === anchorDate) ?? deadlines[0]
+  return (
+    deadlines.find(({ name }) => name === anchorDate) ??
+    deadlines.find(({ name }) => name === 'signing' || name === 'funding')
+  )
 }
 
-function formatRequestDate(
-  { createdAt }: ClosingDocument,
-  { timeZone, today }: AssistantContext,
-): string {
-  const date = toCalendarDate(new TZDate(createdAt, timeZone))
-  return date === today ? 'today' : `on ${formatLongDate(date, today)}`
+function formatRequestDate({ createdAt }: ClosingDocument, context: AssistantContext): string {
+  const date = getLocalDate(createdAt, context)
+  return date === context.today ? 'earlier today' : `on ${formatLongDate(date, context.today)}`
 }
 
 function describeReturn({ returnedReason }: ClosingDocument): string {
-  return returnedReason
-    ? ` We sent the last copy back: ${returnedReason.replace(/[.!]?$/, '.')}`
-    : ''
+  if (!returnedReason) return ''
+  const ending = /[.!?]$/.test(returnedReason) ? '' : '.'
+  return ` We sent the last copy back: ${returnedReason}${ending}`
 }
 
 function describeSingleRequest(document: ClosingDocument, context: AssistantContext): string {
@@ -82,7 +80,7 @@ function describeSingleRequest(document: ClosingDocument, context: AssistantCont
     const date = formatLongDate(dueDate, today)
     request = dueDate < today ? `${request} It was due ${date}.` : `${question} by ${date}?`
   }
-  return `${request}${describeReturn(document)} We first asked ${formatRequestDate(document, context)}.`
+  return `${request} We first asked ${formatRequestDate(document, context)}.${describeReturn(document)}`
 }
 
 function describeListedRequest(document: ClosingDocument, context: AssistantContext): string {
@@ -111,6 +109,11 @@ export function draftChase(request: ChaseRequest, context: AssistantContext): Re
     ? context.parties.filter(({ id }) => id === request.partyId)
     : findOwingParties(firstDocument, context.parties)
   const [party] = candidates
+  if (!party && request.partyId) {
+    return createTextReply('That party is no longer on this closing.', [
+      createDocumentLink(firstDocument),
+    ])
+  }
   if (!party || candidates.length > 1) {
     return createTextReply(describeUnknownRecipient(firstDocument, candidates.length), [
       createDocumentLink(firstDocument),
@@ -134,7 +137,7 @@ export function draftChase(request: ChaseRequest, context: AssistantContext): Re
               byUrgency.map((document) => describeListedRequest(document, context)),
             ),
         deadline
-          ? `${capitalizeFirst(KEY_DATES[deadline.name].noun)} is ${formatLongDate(deadline.date, context.today)}, and we want to stay on schedule for it.`
+          ? `${capitalizeFirst(KEY_DATES[deadline.name].noun)} is ${formatLongDate(deadline.date, context.today)}, and we need ${isSingle ? 'this' : 'these'} to stay on schedule.`
           : null,
       ],
       facts: [

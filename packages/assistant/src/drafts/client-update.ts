@@ -33,15 +33,29 @@ const MET_DATE_SENTENCES: Record<KeyDateName, string> = {
   effective: 'The contract is signed.',
   option: 'The option period has ended.',
   appraisal: 'The appraisal is done.',
-  financing: 'The financing deadline has been met.',
+  financing: 'We met the financing deadline.',
   walkthrough: 'The walkthrough is done.',
   signing: 'The closing papers are signed.',
   funding: 'The sale has funded.',
 }
+const UPCOMING_DATE_LABELS: Partial<Record<KeyDateName, string>> = {
+  walkthrough: 'Final walkthrough',
+  signing: 'Signing the closing papers',
+  funding: 'Funding, when the sale becomes final',
+}
 const MAX_RECEIVED_DOCUMENTS = 4
+
+function createDateMetFact(name: KeyDateName): DraftFactReference {
+  return { ...createKeyDateFact(name), kind: 'dateMet' }
+}
 
 function isFunded({ closing }: AssistantContext): boolean {
   return closing.status === 'closed' || closing.metDates.includes('funding')
+}
+
+function writeTopic(context: AssistantContext): string {
+  if (context.closing.status === 'cancelled') return 'contract cancelled'
+  return isFunded(context) ? 'funded' : 'where things stand'
 }
 
 function writeOpening(context: AssistantContext): string {
@@ -49,19 +63,21 @@ function writeOpening(context: AssistantContext): string {
   const deal = `${closing.side === 'seller' ? 'sale' : 'purchase'} of ${getStreet(closing.address)}`
   const closingDay = closing.signingDate ?? closing.fundingDate
   if (closing.status === 'cancelled') {
-    return `The contract for your ${deal} has been cancelled. I will be in touch about what happens next.`
+    return `The contract for your ${deal} has been cancelled. I'm sorry this one didn't work out. I'll be in touch about what happens next.`
   }
   if (isFunded(context)) {
-    return `Congratulations! Your ${deal} has funded. It has been a pleasure working with you. Please keep your closing papers somewhere safe for tax time.`
+    return `Congratulations! Your ${deal} has funded. It's been a pleasure working with you. Please keep your closing papers somewhere safe for tax time.`
   }
   if (closing.metDates.includes('signing'))
     return `Your ${deal} is almost complete. Funding is the last big step.`
   if (closingDay !== null && closingDay >= today && closingDay <= getWindowEnd(today)) {
-    return `We are in the final week of your ${deal}. Here is what to expect.`
+    return `We're in the final week of your ${deal}. Here's what to expect.`
   }
-  if (closing.metDates.length === 0)
-    return `Your ${deal} is under contract. Here is the plan from here to closing.`
-  return `Here is where your ${deal} stands.`
+  const isNewContract =
+    closing.effectiveDate === null || today <= getWindowEnd(closing.effectiveDate)
+  if (isNewContract && closing.metDates.length === 0)
+    return `Your ${deal} is under contract! Here's what happens between now and closing.`
+  return `Here's a quick update on your ${deal}.`
 }
 
 function listCompletedStatements({ closing, documents }: AssistantContext): Statement[] {
@@ -69,7 +85,7 @@ function listCompletedStatements({ closing, documents }: AssistantContext): Stat
     .filter(({ isMet }) => isMet)
     .map(({ name }): Statement => ({
       text: MET_DATE_SENTENCES[name],
-      facts: [{ ...createKeyDateFact(name), kind: 'dateMet' }],
+      facts: [createDateMetFact(name)],
     }))
   const received = documents
     .filter(({ status }) => status !== 'requested')
@@ -77,7 +93,7 @@ function listCompletedStatements({ closing, documents }: AssistantContext): Stat
     .slice(0, MAX_RECEIVED_DOCUMENTS)
   if (received.length > 0) {
     statements.push({
-      text: `We have the ${formatList(received.map(formatDocumentName))}.`,
+      text: `We've received the ${formatList(received.map(formatDocumentName))}.`,
       facts: received.map(({ id, name }) => ({ kind: 'documentState', targetId: id, label: name })),
     })
   }
@@ -92,20 +108,27 @@ function listDeadlineStatements({
 }: AssistantContext): (Statement & { date: CalendarDate })[] {
   const deadlines = listUnmetDeadlines(closing).map(({ name, date }) => ({
     date,
-    fact: createKeyDateFact(name),
+    label: UPCOMING_DATE_LABELS[name] ?? KEY_DATES[name].label,
+    facts: [createKeyDateFact(name), createDateMetFact(name)],
   }))
   for (const { id, title, dueDate, done, contractDeadline } of tasks) {
     if (contractDeadline && !done && dueDate !== null) {
-      deadlines.push({ date: dueDate, fact: { kind: 'taskDueDate', targetId: id, label: title } })
+      deadlines.push({
+        date: dueDate,
+        label: title,
+        facts: [{ kind: 'taskDueDate', targetId: id, label: title }],
+      })
     }
   }
-  return deadlines
-    .sort((left, right) => compareDates(left.date, right.date))
-    .map(({ date, fact }) => ({
+  const dates = [...new Set(deadlines.map(({ date }) => date))].sort(compareDates)
+  return dates.map((date) => {
+    const sameDayDeadlines = deadlines.filter((deadline) => deadline.date === date)
+    return {
       date,
-      text: `${formatLongDate(date, today)}: ${fact.label}`,
-      facts: [fact],
-    }))
+      text: `${formatLongDate(date, today)}: ${sameDayDeadlines.map(({ label }) => label).join('; ')}`,
+      facts: sameDayDeadlines.flatMap(({ facts }) => facts),
+    }
+  })
 }
 
 function describeOwedDocument({ name, dueDate }: ClosingDocument, today: CalendarDate): string {
@@ -135,7 +158,7 @@ function listSections(context: AssistantContext): { heading: string; statements:
   return [
     { heading: 'Done so far:', statements: listCompletedStatements(context) },
     {
-      heading: 'We are still confirming:',
+      heading: "We're still confirming:",
       statements: deadlines.filter(({ date }) => date < context.today),
     },
     { heading: 'Coming up:', statements: deadlines.filter(({ date }) => date >= context.today) },
@@ -180,7 +203,7 @@ export function draftClientUpdate(context: AssistantContext): Reply {
     {
       request: { type: 'clientUpdate' },
       parties: clients,
-      subject: `${getStreet(closing.address)}: ${isFunded(context) && closing.status !== 'cancelled' ? 'funded' : 'where things stand'}`,
+      subject: `${getStreet(closing.address)}: ${writeTopic(context)}`,
       paragraphs: [
         writeOpening(context),
         ...sections.map(({ heading, statements }) =>
@@ -189,12 +212,12 @@ export function draftClientUpdate(context: AssistantContext): Reply {
             statements.map(({ text }) => text),
           ),
         ),
-        'If you have any questions, call me or reply to this message.',
+        'If you have any questions, call me or just reply here.',
       ],
       facts: [
         ...sections.flatMap(({ statements }) => statements).flatMap(({ facts }) => facts),
         { kind: 'side', targetId: closing.id, label: 'Side' },
-        { kind: 'dateMet', targetId: 'funding', label: KEY_DATES.funding.label },
+        createDateMetFact('funding'),
       ],
     },
     context,
