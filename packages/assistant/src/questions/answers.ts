@@ -1,15 +1,8 @@
 import {
-  type ClosingDocument,
-  DOCUMENT_STATUS_LABELS,
-  findOwingParties,
-  formatCount,
   formatCountdown,
   formatDate,
-  formatList,
   formatLongDate,
-  formatPartyRole,
   getKeyDate,
-  isOverdue,
   joinDetails,
   KEY_DATES,
   type KeyDateName,
@@ -18,7 +11,6 @@ import {
   PARTY_ROLE_LABELS,
 } from '@keyday/shared'
 import { type AssistantContext, createTextReply, type TextReply } from '../context'
-import { createItemLinks, type OpenItem } from '../reports/open-items'
 
 export const CAPABILITIES_REPLY = createTextReply(
   [
@@ -59,6 +51,7 @@ export function answerKeyDates(
 }
 
 export function answerParties(parties: Party[]): TextReply {
+  if (parties.length === 0) return createTextReply('This closing has no parties yet.')
   const lines = parties.map(
     ({ name, role, phone, email }) =>
       `${PARTY_ROLE_LABELS[role]}: ${name}, ${joinDetails(phone, email) || 'no contact details yet'}`,
@@ -72,47 +65,5 @@ export function answerParties(parties: Party[]): TextReply {
       detail: PARTY_ROLE_LABELS[role],
       isLate: false,
     })),
-  )
-}
-
-function describeDocument(document: ClosingDocument, { parties, today }: AssistantContext): string {
-  const { name, status, dueDate } = document
-  if (status === 'approved') return `“${name}” is in and approved.`
-  if (status === 'received') return `“${name}” is in and waiting for review.`
-  const owingNames = formatList(findOwingParties(document, parties).map((party) => party.name))
-  const source = owingNames ? ` from ${owingNames}` : ''
-  const timing = dueDate
-    ? ` It ${dueDate < today ? 'was' : 'is'} due ${formatLongDate(dueDate, today)}.`
-    : ''
-  return `“${name}” has not arrived${source} yet.${timing}`
-}
-
-export function answerDocuments(
-  documents: ClosingDocument[],
-  context: AssistantContext,
-): TextReply {
-  return createTextReply(
-    documents.map((document) => describeDocument(document, context)).join('\n'),
-    documents.map(({ id, name, status, dueDate }) => ({
-      kind: 'document',
-      targetId: id,
-      label: name,
-      detail: DOCUMENT_STATUS_LABELS[status],
-      isLate: status === 'requested' && isOverdue(dueDate, context.today),
-    })),
-  )
-}
-
-/** `condition` completes the sentence "2 items are …". */
-export function answerItemList(
-  items: OpenItem[],
-  condition: string,
-  { today }: AssistantContext,
-): TextReply {
-  if (items.length === 0) return createTextReply(`Nothing is ${condition}.`)
-  const verb = items.length === 1 ? 'is' : 'are'
-  return createTextReply(
-    `${formatCount(items.length, 'item')} ${verb} ${condition}.`,
-    createItemLinks(items, today),
   )
 }

@@ -1,105 +1,108 @@
 import {
+  type ClosingDocument,
   KEY_DATE_NAMES,
   type KeyDateName,
   type Party,
-  PARTY_ROLES,
   type PartyRole,
-  splitWords,
+  type Side,
 } from '@keyday/shared'
+import type { AssistantContext } from '../context'
+import { listLabelStems, matchLabels } from './keywords'
 
-// Every `question` parameter is the output of `normalizeQuestion`.
+// Every `keywords` parameter is the output of `extractKeywords`.
 
 const KEY_DATE_PATTERNS: Record<KeyDateName, RegExp> = {
-  effective: /\b(effective|under contract|contract date)\b/,
-  option: /\b(option|due diligence|inspection period)\b/,
-  appraisal: /\bapprais/,
-  financing: /\b(financ\w*|(loan|mortgage) (approval|deadline|contingency|commitment))\b/,
-  walkthrough: /\b(walk ?(through|thru)|final walk)\b/,
-  signing: /\b(sign|signing|close|closes|closing)\b/,
-  funding: /\b(fund|funds|funding|funded|close|closes|closing)\b/,
+  effective: /\b(effective|((go|went) )?under contract|contract( executed)?)\b/,
+  option: /\b((option|(due )?diligence)( period)?|inspection period)\b/,
+  appraisal: /\bappraisal\b/,
+  financing: /\b(financing( contingency)?|(loan|mortgage|finance) (approval|contingency))\b/,
+  walkthrough: /\bwalkthrough\b/,
+  signing: /\b(sign|signing|close|closed|closing)\b/,
+  funding: /\b(fund|funding|funded|close|closed|closing)\b/,
 }
-
-const ROLE_PATTERNS: Partial<Record<PartyRole, RegExp>> = {
-  buyer: /\b(buyers?|purchasers?|buying)\b(?! (agent|realtor))/,
-  seller: /\b(sellers?|selling)\b(?! (agent|realtor))/,
-  lender: /\b(lenders?|lending|loan|mortgage|bank)\b/,
-  title: /\b(titles?|escrow|closer)\b/,
-  listing_agent: /\b(listing|sellers?) (agent|realtor)s?\b/,
-  buyer_agent: /\bbuyers? (agent|realtor)s?\b/,
-  inspector: /\binspectors?\b/,
-  attorney: /\b(attorney|lawyer)s?\b/,
-  hoa: /\b(hoas?|association)\b/,
-}
-
-const STOP_WORDS = new Set(
-  'a an and are at by did do due for from get has have in is it of on our the to we what when who with'.split(
-    ' ',
-  ),
+const ANY_KEY_DATE_PATTERN = new RegExp(
+  Object.values(KEY_DATE_PATTERNS)
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
 )
 
-/** Lowercases, drops punctuation, and removes phrases in which "closing" means the whole file. */
-export function normalizeQuestion(text: string): string {
-  return splitWords(text)
-    .join(' ')
-    .replace(
-      / ?\b(on|for|in|about|with|of) (this|the|our) (closing|file|deal)\b(?! disclosure)/g,
-      '',
+/** Key dates that people also use as the name of a document. */
+const DOCUMENT_KEY_DATES: KeyDateName[] = ['effective', 'appraisal', 'financing']
+
+const ROLES_BY_KEYWORD = new Map<string, PartyRole>([
+  ['buyer', 'buyer'],
+  ['seller', 'seller'],
+  ['lender', 'lender'],
+  ['title', 'title'],
+  ['listingagent', 'listing_agent'],
+  ['buyeragent', 'buyer_agent'],
+  ['inspector', 'inspector'],
+  ['attorney', 'attorney'],
+  ['hoa', 'hoa'],
+])
+
+/** Returns an empty list unless every keyword is part of a key date's name. */
+export function findKeyDates(keywords: string[]): KeyDateName[] {
+  const phrase = keywords.join(' ')
+  if (phrase.replace(ANY_KEY_DATE_PATTERN, '').trim() !== '') return []
+  return KEY_DATE_NAMES.filter((name) => KEY_DATE_PATTERNS[name].test(phrase))
+}
+
+function findRole(keyword: string, side: Side | null): PartyRole | null {
+  if (keyword === 'client') return side
+  if (keyword === 'otheragent') return side && (side === 'buyer' ? 'listing_agent' : 'buyer_agent')
+  return ROLES_BY_KEYWORD.get(keyword) ?? null
+}
+
+export interface PartyMentions {
+  roles: PartyRole[]
+  parties: Party[]
+}
+
+/** Returns `null` unless every keyword is a role or part of a party's name. */
+export function findParties(
+  keywords: string[],
+  { closing, parties }: AssistantContext,
+): PartyMentions | null {
+  if (keywords.length === 0) return null
+  const roles = [...new Set(keywords.flatMap((keyword) => findRole(keyword, closing.side) ?? []))]
+  const nameKeywords = keywords.filter((keyword) => findRole(keyword, closing.side) === null)
+  const candidates = parties.map((party) => ({
+    party,
+    sharedStems: listLabelStems(party.name).filter((stem) => nameKeywords.includes(stem)),
+  }))
+
+  const namedParties: Party[] = []
+  for (const keyword of nameKeywords) {
+    const matches = candidates.filter(({ sharedStems }) => sharedStems.includes(keyword))
+    if (matches.length === 0) return null
+    // A full name excludes the parties who share only the surname.
+    const maxSharedCount = Math.max(...matches.map(({ sharedStems }) => sharedStems.length))
+    namedParties.push(
+      ...matches
+        .filter(({ sharedStems }) => sharedStems.length === maxSharedCount)
+        .map(({ party }) => party),
     )
+  }
+  return {
+    roles,
+    parties: parties.filter((party) => roles.includes(party.role) || namedParties.includes(party)),
+  }
 }
 
-function listKeywords(text: string): string[] {
-  return splitWords(text)
-    .filter((word) => !STOP_WORDS.has(word))
-    .map((word) => word.replace(/s$/, ''))
-}
-
-export interface LabelMatches<Item> {
-  items: Item[]
-  /** Number of keywords that the question shares with each of `items`. */
-  sharedCount: number
-}
-
-/** Returns the items whose labels share the most keywords with `question`; complete labels win ties. */
-export function matchLabels<Item>(
+/** Returns the documents named by `keywords`, which may also name a party. */
+export function findDocuments(
   question: string,
-  items: Item[],
-  getLabel: (item: Item) => string,
-): LabelMatches<Item> {
-  const questionKeywords = new Set(listKeywords(question))
-  const candidates = items.map((item) => {
-    const keywords = listKeywords(getLabel(item))
-    const sharedCount = keywords.filter((keyword) => questionKeywords.has(keyword)).length
-    return { item, sharedCount, isComplete: sharedCount === keywords.length }
-  })
-  const sharedCount = Math.max(0, ...candidates.map((candidate) => candidate.sharedCount))
-  const best = candidates.filter(
-    (candidate) => sharedCount > 0 && candidate.sharedCount === sharedCount,
-  )
-  const complete = best.filter(({ isComplete }) => isComplete)
-  return { items: (complete.length > 0 ? complete : best).map(({ item }) => item), sharedCount }
-}
-
-export function listMentionedKeyDates(question: string): KeyDateName[] {
-  return KEY_DATE_NAMES.filter((name) => KEY_DATE_PATTERNS[name].test(question))
-}
-
-export function listMentionedRoles(question: string, clientRole: PartyRole | null): PartyRole[] {
-  const otherAgentRole = clientRole && (clientRole === 'buyer' ? 'listing_agent' : 'buyer_agent')
-  return PARTY_ROLES.filter(
-    (role) =>
-      ROLE_PATTERNS[role]?.test(question) ||
-      (role === clientRole && /\bclients?\b/.test(question)) ||
-      (role === otherAgentRole && /\b(other|co op) agent/.test(question)),
-  )
-}
-
-/** Matches by role, or by name if the question mentions no role. */
-export function listMentionedParties(
-  question: string,
-  parties: Party[],
-  clientRole: PartyRole | null,
-): Party[] {
-  const roles = listMentionedRoles(question, clientRole)
-  if (roles.length > 0) return parties.filter(({ role }) => roles.includes(role))
-  return matchLabels(question, parties, ({ name }) => name).items
+  keywords: string[],
+  context: AssistantContext,
+): ClosingDocument[] {
+  const itemKeywords = keywords.filter((keyword) => findParties([keyword], context) === null)
+  // "The walkthrough" is an event, not the walkthrough form.
+  const namesEvent = findKeyDates(itemKeywords).some((name) => !DOCUMENT_KEY_DATES.includes(name))
+  if (itemKeywords.length === 0 || namesEvent) return []
+  const matches = matchLabels(question, keywords, context.documents, ({ name }) => name)
+  return matches.length > 0
+    ? matches
+    : matchLabels(question, itemKeywords, context.documents, ({ name }) => name)
 }

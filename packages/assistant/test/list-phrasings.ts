@@ -1,0 +1,62 @@
+/** Questions about sets of records, keyed by the sorted IDs that the answer links to. */
+export const LIST_PHRASINGS = {
+  'survey warranty': [
+    "what's running late",
+    "anything I'm late on",
+    "what's late",
+    'Anything overdue?',
+    'are we behind on anything',
+    'what is past due on this closing',
+    'did we miss anything',
+  ],
+  survey: ['which documents are late', 'what does the seller owe us'],
+  warranty: ['any overdue tasks?', "what's assigned to Priya", "Priya's tasks"],
+  utilities: ["what's due today", 'what do I need to do today', 'my tasks', 'anything for today?'],
+  appraisal: ["what's happening tomorrow", 'anything due tmrw'],
+  'appraisal binder report utilities': [
+    "What's due this week?",
+    "what's coming up",
+    'what does the week look like',
+    'anything due soon',
+  ],
+  'binder financing resale': ["what's due next week"],
+  report: ["what's due Friday", 'what are we waiting on from the lender'],
+  'binder cd form report resale survey': [
+    'do we have everything',
+    'what documents are missing',
+    'which docs are still outstanding',
+    'what paperwork do we still need',
+    "which documents haven't come in",
+  ],
+  'commitment disclosure inspection': [
+    'what documents do we have',
+    'which docs have been received',
+  ],
+  'utilities warranty': ['open tasks', 'what tasks are not done'],
+  'appraisal effective financing funding option signing walkthrough': [
+    'what are the key dates',
+    'show me the timeline',
+  ],
+  'appraisal binder cd financing form funding report resale signing survey utilities walkthrough warranty':
+    [
+      'what should I do next',
+      'are we on track',
+      "What's left?",
+      'whats left to do',
+      'where do we stand',
+      'status',
+      'what still needs to be done',
+      'give me an update',
+      "what's next",
+      'where are we on this file',
+      "what's left before closing",
+      'catch me up',
+    ],
+  'survey utilities warranty': ['is anything late or due today'],
+  'appraisal survey utilities warranty': [
+    "what's due by the appraisal",
+    "what's left for the appraisal",
+  ],
+  'appraisal report utilities': ["what's due in the next 3 days"],
+  'disclosure inspection': ['what needs review'],
+}
