@@ -45,7 +45,7 @@ async function listSurvivors(project, mutants) {
 
 const mutants = generateMutants(RULES_SOURCE)
 console.log(`Running ${ALL_CASES.length} cases against ${mutants.length} mutants.`)
-const project = await createRulesProject('mutation')
+const project = await createRulesProject()
 const survivors = await listSurvivors(project, mutants).finally(project.close)
 
 for (const { name } of survivors) console.error(`Survived ${name}`)

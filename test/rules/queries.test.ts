@@ -1,4 +1,4 @@
 import { QUERY_CASES } from './cases/queries'
 import { defineRulesSuite } from './support/define-suite'
 
-defineRulesSuite('queries', [QUERY_CASES])
+defineRulesSuite([QUERY_CASES])

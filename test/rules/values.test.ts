@@ -3,4 +3,4 @@ import { FIELD_VALUE_CASES } from './cases/field-values'
 import { TEXT_VALUE_CASES } from './cases/text-values'
 import { defineRulesSuite } from './support/define-suite'
 
-defineRulesSuite('values', [TEXT_VALUE_CASES, DATE_VALUE_CASES, FIELD_VALUE_CASES])
+defineRulesSuite([TEXT_VALUE_CASES, DATE_VALUE_CASES, FIELD_VALUE_CASES])

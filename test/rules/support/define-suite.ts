@@ -1,11 +1,11 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { createRulesProject } from './rules-project'
 
-/** Defines one test for each case. `projectName` must be unique, because files run in parallel. */
-export function defineRulesSuite(projectName, caseTables) {
+/** Defines one test for each case. Each of `caseTables` maps a group name to its cases. */
+export function defineRulesSuite(caseTables) {
   let project
   beforeAll(async () => {
-    project = await createRulesProject(projectName)
+    project = await createRulesProject()
   })
   afterAll(() => project?.close())
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing'
 import { deleteApp, initializeApp } from 'firebase-admin/app'
@@ -52,9 +53,9 @@ function initializeEnvironment(projectId, rules) {
   return initializeTestEnvironment({ projectId, firestore })
 }
 
-/** Loads the rules and `FIXTURES` into the emulator project `demo-rules-{name}`. */
-export async function createRulesProject(name) {
-  const projectId = `demo-rules-${name}`
+/** Loads the rules and `FIXTURES` into a new emulator project. */
+export async function createRulesProject() {
+  const projectId = `demo-rules-${randomUUID()}`
   const environment = await initializeEnvironment(projectId, RULES_SOURCE)
   const adminApp = initializeApp({ projectId }, projectId)
   const admin = getFirestore(adminApp)
@@ -75,7 +76,6 @@ export async function createRulesProject(name) {
   }
 
   const clients = new Map(ALL_CALLERS.map((caller) => [caller, createClient(caller)]))
-  await environment.clearFirestore()
   await restoreFixtures(FIXTURES.keys())
 
   return {
