@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { createThemedStyles } from '../theme/theme'
+import { RADIUS, TOUCH_TARGET } from '../theme/tokens'
+import type { Option } from './ChoiceField'
+import { layoutStyles } from './layout'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface SegmentsProps<Value> {
+  label: string
+  options: Option<Value>[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactNode {
+  const styles = useStyles()
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={layoutStyles.grow}
+    >
+      <View role="tablist" aria-label={label} style={[layoutStyles.row, layoutStyles.grow]}>
+        {options.map((option) => {
+          const isSelected = option.value === value
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && styles.selected]}
+            >
+              <Text variant="detail" weight="600" color={isSelected ? 'text' : 'secondary'}>
+                {option.label}
+              </Text>
+            </Touchable>
+          )
+        })}
+      </View>
+    </ScrollView>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: colors.field,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    minWidth: 56,
+    paddingHorizontal: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.capsule,
+    borderWidth: 3,
+    borderColor: colors.field,
+    outlineOffset: -3,
+  },
+  selected: { backgroundColor: colors.selectedSegment },
+}))

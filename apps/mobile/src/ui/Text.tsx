@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
+import { useColors } from '../theme/theme'
+import { type ColorName, TEXT_VARIANTS, type TextVariant } from '../theme/tokens'
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant
+  color?: ColorName
+  weight?: '400' | '500' | '600' | '700'
+  align?: 'center' | 'right'
+}
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS)
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors()
+  return (
+    <NativeText
+      {...props}
+      style={[
+        variantStyles[variant],
+        { color: colors[color] },
+        weight && { fontWeight: weight },
+        align && { textAlign: align },
+        style,
+      ]}
+    />
+  )
+}
+
+export function DetailText(props: TextProps): ReactNode {
+  return <Text variant="detail" color="secondary" {...props} />
+}
