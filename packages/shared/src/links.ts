@@ -27,3 +27,7 @@ export function getThreadPath(closingId: string, threadId: string): string {
 export function getDocumentPath(closingId: string, documentId: string): string {
   return `${getClosingPath(closingId)}/documents/${documentId}`
 }
+
+export function getSetPasswordPath(passwordCode: string): string {
+  return `/set-password?code=${encodeURIComponent(passwordCode)}`
+}

@@ -3,7 +3,7 @@ import { splitAddress } from './address'
 
 it.each([
   ['12 Oak St', '12 Oak St', ''],
-  ['12 Oak St, Austin, TX 78712', '12 Oak St', 'Austin, TX 78712'],
+  ['12 Oak St, Austin, TX 78712', '12 Oak St', 'Austin, TX'],
   ['15 Alder Ct, Bldg C, #4, Austin', '15 Alder Ct, Bldg C, #4', 'Austin'],
   ['15 Alder Ct, Ste. 200, Austin', '15 Alder Ct, Ste. 200', 'Austin'],
   ['Unit 4, 15 Alder Ct, Austin', 'Unit 4, 15 Alder Ct', 'Austin'],

@@ -51,3 +51,9 @@ export function listDocumentsOwedBy(
       findOwingParties(document, parties).some((party) => party.id === partyId),
   )
 }
+
+/** Returns `undefined` unless exactly one party owes `document`. */
+export function findSoleOwingParty(document: ClosingDocument, parties: Party[]): Party | undefined {
+  const owingParties = findOwingParties(document, parties)
+  return owingParties.length === 1 ? owingParties[0] : undefined
+}

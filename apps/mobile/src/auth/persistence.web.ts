@@ -1,0 +1,1 @@
+export { browserLocalPersistence as SESSION_PERSISTENCE } from 'firebase/auth'
