@@ -1,0 +1,17 @@
+import { type CalendarDate, compareByDueDate, isOverdue, type Task } from '@keyday/shared'
+
+export function groupTasks(tasks: Task[], today: CalendarDate): { title: string; items: Task[] }[] {
+  const openTasks = tasks.filter(({ done }) => !done).sort(compareByDueDate)
+  const doneTasks = tasks
+    .filter(({ done }) => done)
+    .sort((left, right) => (right.doneAt ?? 0) - (left.doneAt ?? 0))
+  return [
+    { title: 'Overdue', items: openTasks.filter(({ dueDate }) => isOverdue(dueDate, today)) },
+    {
+      title: 'Upcoming',
+      items: openTasks.filter(({ dueDate }) => dueDate !== null && dueDate >= today),
+    },
+    { title: 'Waiting or undated', items: openTasks.filter(({ dueDate }) => dueDate === null) },
+    { title: 'Done', items: doneTasks },
+  ]
+}
