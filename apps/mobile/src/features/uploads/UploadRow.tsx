@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+import { Button, DetailText, IconButton, IconTile, ProgressBar, Row, VStack } from '../../ui'
+import { formatFileSize } from '../documents/describe-document'
+import type { Upload } from './upload-store'
+import { useUploadStore } from './uploads-context'
+
+export function UploadRow({ upload }: { upload: Upload }): ReactNode {
+  const uploadStore = useUploadStore()
+  const { target, file, status, sentBytes, error } = upload
+  return (
+    <Row
+      title={target.name}
+      leading={<IconTile name={error ? 'warning' : 'upload'} tone={error ? 'late' : 'accent'} />}
+      trailingControl={
+        <>
+          {status === 'failed' && (
+            <Button
+              variant="tinted"
+              label="Retry"
+              needsConnection
+              onPress={() => uploadStore?.runUpload(upload)}
+            />
+          )}
+          <IconButton
+            icon="close"
+            label="Cancel upload"
+            disabled={status === 'attaching'}
+            onPress={() => uploadStore?.cancelUpload(upload)}
+          />
+        </>
+      }
+    >
+      {error ? (
+        <DetailText role="alert" color="late">
+          {error}
+        </DetailText>
+      ) : (
+        <VStack gap={3}>
+          <DetailText>
+            {formatFileSize(sentBytes)} of {formatFileSize(file.bytes.length)}
+          </DetailText>
+          <ProgressBar label="Upload progress" value={sentBytes} total={file.bytes.length} />
+        </VStack>
+      )}
+    </Row>
+  )
+}

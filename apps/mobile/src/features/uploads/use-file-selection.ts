@@ -1,0 +1,98 @@
+import { hasErrorCode, KeydayError, LIMITS } from '@keyday/shared'
+import { useState } from 'react'
+import type { UploadFile } from '../../services/file-store'
+import { useAsyncAction } from '../../ui'
+import { type PickedFile, pickFiles, pickPhotos, takePhoto } from './pickers'
+import { readFileBytes } from './read-file-bytes'
+import { resizePhoto } from './resize-photo'
+import { assertFileSize, validateFile } from './validate-file'
+
+export interface FileSelection {
+  /** URIs of the scanned pages, in order. */
+  pages: string[]
+  setPages: (pages: string[]) => void
+  isPickerOpen: boolean
+  isPending: boolean
+  error: string | null
+  needsPermission: boolean
+  addFromCamera: () => Promise<void>
+  addFromPhotos: () => Promise<void>
+  /** Opens the file picker unless `droppedFiles` is given. */
+  selectFile: (droppedFiles?: PickedFile[]) => Promise<void>
+  finishScan: () => Promise<void>
+}
+
+async function combinePages(pages: string[]): Promise<UploadFile> {
+  const jpegs = await Promise.all(pages.map(readFileBytes))
+  const [firstJpeg] = jpegs
+  if (firstJpeg && jpegs.length === 1) return validateFile(firstJpeg)
+  // Imported on demand to keep the PDF library out of the startup bundle.
+  const { buildPdf } = await import('./build-pdf')
+  return validateFile(await buildPdf(jpegs))
+}
+
+/** Calls `onSelect` with a validated file and, if it came from the file system, its base name. */
+export function useFileSelection(
+  onSelect: (file: UploadFile, baseName?: string) => void,
+): FileSelection {
+  const action = useAsyncAction()
+  const [pages, setPages] = useState<string[]>([])
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const [needsPermission, setNeedsPermission] = useState(false)
+
+  async function openPicker<Result>(picker: () => Promise<Result>): Promise<Result> {
+    setIsPickerOpen(true)
+    setNeedsPermission(false)
+    try {
+      return await picker()
+    } catch (error) {
+      setNeedsPermission(hasErrorCode(error, 'permission-denied'))
+      throw error
+    } finally {
+      setIsPickerOpen(false)
+    }
+  }
+
+  async function addPages(uris: string[]): Promise<void> {
+    if (pages.length + uris.length > LIMITS.scanPages) {
+      throw new KeydayError('resource-exhausted', `A scan holds at most ${LIMITS.scanPages} pages.`)
+    }
+    // One at a time, because each full-size photo takes tens of megabytes in memory.
+    for (const uri of uris) {
+      const page = await resizePhoto(uri)
+      setPages((currentPages) => [...currentPages, page])
+    }
+  }
+
+  async function addFromPhotos(): Promise<void> {
+    const uris = await openPicker(pickPhotos)
+    const [firstUri] = uris
+    if (firstUri && uris.length === 1 && pages.length === 0)
+      onSelect(await validateFile(await readFileBytes(firstUri)))
+    else await addPages(uris)
+  }
+
+  async function selectFile(droppedFiles?: PickedFile[]): Promise<void> {
+    const [file, ...otherFiles] = droppedFiles ?? (await openPicker(pickFiles))
+    if (otherFiles.length > 0) throw new KeydayError('invalid-argument', 'Drop one file at a time.')
+    if (!file) return
+    assertFileSize(file.size ?? 0)
+    onSelect(
+      await validateFile(await readFileBytes(file.uri)),
+      file.name.replace(/\.[a-z]{3,4}$/i, ''),
+    )
+  }
+
+  return {
+    pages,
+    setPages,
+    isPickerOpen,
+    isPending: action.isPending,
+    error: action.error,
+    needsPermission,
+    addFromCamera: () => action.run(() => openPicker(takePhoto).then(addPages)),
+    addFromPhotos: () => action.run(addFromPhotos),
+    selectFile: (droppedFiles) => action.run(() => selectFile(droppedFiles)),
+    finishScan: async () => onSelect(await combinePages(pages)),
+  }
+}
