@@ -1,0 +1,1 @@
+export { ClosingsTab as default } from '../../src/features/navigation/SidePanes'

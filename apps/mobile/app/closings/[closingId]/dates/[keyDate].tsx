@@ -1,0 +1,1 @@
+export { KeyDateScreen as default } from '../../../../src/features/timeline/KeyDateScreen'

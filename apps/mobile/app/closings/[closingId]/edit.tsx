@@ -1,0 +1,1 @@
+export { EditClosingScreen as default } from '../../../src/features/closing-form/EditClosingScreen'

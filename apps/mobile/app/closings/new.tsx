@@ -1,0 +1,1 @@
+export { NewClosingScreen as default } from '../../src/features/closing-form/NewClosingScreen'

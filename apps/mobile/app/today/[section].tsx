@@ -1,0 +1,1 @@
+export { TodaySectionScreen as default } from '../../src/features/today/TodaySectionScreen'

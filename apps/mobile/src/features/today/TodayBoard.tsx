@@ -1,0 +1,127 @@
+import { filterOwnDeadlines, formatDate, joinDetails } from '@keyday/shared'
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useActiveSession } from '../../shell'
+import { GUTTER, WIDE_MIN_WIDTH } from '../../theme/tokens'
+import { Button, type CardListSection, layoutStyles, useToday } from '../../ui'
+import { DayStrip, listWindowDays } from './DayStrip'
+import { SectionTotals } from './SectionTotals'
+import {
+  collapseSections,
+  filterByDay,
+  SECTION_NAMES,
+  type SectionItems,
+  type SectionName,
+  SECTIONS,
+  type TodayItem,
+} from './today-sections'
+import { TodayList } from './TodayList'
+import type { TodayScope } from './use-today-scope'
+import type { TodayData } from './use-today-view'
+
+const THREE_COLUMN_MIN_WIDTH = 1240
+/** Header, day strip, three section headers and the tab bar. */
+const FIXED_HEIGHT = 320
+const AVERAGE_ROW_HEIGHT = 72
+
+/** Returns how many rows fit on the first screen. */
+function useRowBudget(): number {
+  const { height, fontScale } = useWindowDimensions()
+  const { top, bottom } = useSafeAreaInsets()
+  return Math.max(
+    SECTION_NAMES.length,
+    Math.floor((height - top - bottom - FIXED_HEIGHT) / (AVERAGE_ROW_HEIGHT * fontScale)),
+  )
+}
+
+export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope }): ReactNode {
+  const { user } = useActiveSession()
+  const today = useToday()
+  const { width } = useWindowDimensions()
+  const rowBudget = useRowBudget()
+  const params = useLocalSearchParams<{ day?: string }>()
+  const day = listWindowDays(today).find((windowDay) => windowDay === params.day)
+  const scopedDeadlines =
+    scope === 'mine' ? filterOwnDeadlines(data.deadlines, user.id) : data.deadlines
+  const items = { ...data, deadlines: filterByDay(scopedDeadlines, day) }
+  const dayStrip = (
+    <DayStrip
+      deadlines={scopedDeadlines}
+      selectedDay={day}
+      onSelect={(selectedDay) => router.setParams({ day: selectedDay })}
+    />
+  )
+
+  function openSection(section: SectionName): void {
+    router.push({ pathname: '/today/[section]', params: { section, scope, day } })
+  }
+
+  function buildSection(name: SectionName, shownItems: SectionItems): CardListSection<TodayItem> {
+    const { title, emptyText } = SECTIONS[name]
+    const count = items[name].length
+    return {
+      title: joinDetails(title, name === 'deadlines' && day && formatDate(day, today)),
+      emptyText,
+      count,
+      items: shownItems[name],
+      action: shownItems[name].length < count && (
+        <Button
+          variant="plain"
+          label="Show all"
+          accessibilityLabel={`Show all: ${title}`}
+          onPress={() => openSection(name)}
+        />
+      ),
+    }
+  }
+
+  if (width < WIDE_MIN_WIDTH) {
+    const shownItems = collapseSections(items, rowBudget, today)
+    const isOverBudget =
+      SECTION_NAMES.reduce((total, name) => total + shownItems[name].length, 0) > rowBudget
+    return (
+      <TodayList
+        sections={SECTION_NAMES.map((name) => buildSection(name, shownItems))}
+        streetsByClosingId={data.streetsByClosingId}
+        header={
+          <View>
+            {dayStrip}
+            {isOverBudget && <SectionTotals items={items} onSelect={openSection} />}
+          </View>
+        }
+      />
+    )
+  }
+
+  const sharedColumnItems = collapseSections({ ...items, deadlines: [] }, rowBudget + 1, today)
+  const columns =
+    width < THREE_COLUMN_MIN_WIDTH
+      ? [
+          [buildSection('deadlines', items)],
+          [
+            buildSection('documents', sharedColumnItems),
+            buildSection('replies', sharedColumnItems),
+          ],
+        ]
+      : SECTION_NAMES.map((name) => [buildSection(name, items)])
+  return (
+    <>
+      <View style={[layoutStyles.content, layoutStyles.fullWidth]}>{dayStrip}</View>
+      <View style={styles.columns}>
+        {columns.map((sections, index) => (
+          <View key={index} style={[styles.column, index === 2 && styles.narrowColumn]}>
+            <TodayList sections={sections} streetsByClosingId={data.streetsByClosingId} />
+          </View>
+        ))}
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: GUTTER / 2 },
+  column: { flex: 4, marginHorizontal: -GUTTER / 2 },
+  narrowColumn: { flex: 3 },
+})

@@ -1,0 +1,104 @@
+import { formatCount, formatDate, joinDetails } from '@keyday/shared'
+import { router } from 'expo-router'
+import type { ReactElement, ReactNode } from 'react'
+import { Platform } from 'react-native'
+import { AppScreen, useReload } from '../../shell'
+import { useIsWide } from '../../theme/theme'
+import {
+  Button,
+  createOptions,
+  EmptyState,
+  IconButton,
+  Segments,
+  useIsOffline,
+  useToday,
+} from '../../ui'
+import { SECTION_NAMES } from './today-sections'
+import { TodayBoard } from './TodayBoard'
+import { TodayList } from './TodayList'
+import { useTodayScope } from './use-today-scope'
+import { useTodayView } from './use-today-view'
+
+const SCOPE_OPTIONS = createOptions({ all: 'All', mine: 'Mine' })
+
+function EmptyToday({
+  isCurrent,
+  closingCount,
+}: {
+  isCurrent: boolean
+  closingCount: number
+}): ReactElement {
+  if (!isCurrent) {
+    return (
+      <EmptyState
+        icon="history"
+        tone="neutral"
+        title="Nothing was due when this was saved"
+        message="Reconnect to see whether that has changed."
+      />
+    )
+  }
+  return (
+    <EmptyState
+      icon="today"
+      title="Nothing needs attention."
+      message={
+        closingCount > 0
+          ? 'No deadlines in the next 7 days, no outstanding documents and no drafts to approve.'
+          : 'Deadlines, outstanding documents and drafts from all your closings will appear here.'
+      }
+    >
+      {closingCount === 0 && (
+        <Button
+          icon="add"
+          label="Add your first closing"
+          onPress={() => router.push('/closings/new')}
+        />
+      )}
+    </EmptyState>
+  )
+}
+
+export function TodayScreen(): ReactNode {
+  const today = useToday()
+  const isOffline = useIsOffline()
+  const { reload, isReloading } = useReload()
+  const [scope, setScope] = useTodayScope()
+  const view = useTodayView()
+  const { data } = view
+  const closingCount = Object.keys(data?.streetsByClosingId ?? {}).length
+  const isEmpty = data !== null && SECTION_NAMES.every((name) => data[name].length === 0)
+  const isStale = isOffline || view.error !== null
+  // A cached empty result may be outdated, so it counts as loading while the server is reachable.
+  const isLoading = isEmpty && view.savedAt !== undefined && !isStale
+
+  return (
+    <AppScreen
+      title="Today"
+      subtitle={joinDetails(
+        formatDate(today, today),
+        closingCount > 0 && formatCount(closingCount, 'active closing'),
+      )}
+      isFullWidth={useIsWide()}
+      view={isLoading ? { ...view, data: null } : view}
+      actions={
+        <>
+          {/* Browsers have no pull-to-refresh control. */}
+          {Platform.OS === 'web' && (
+            <IconButton icon="refresh" label="Refresh" disabled={isReloading} onPress={reload} />
+          )}
+          <Segments label="Whose tasks" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+        </>
+      }
+    >
+      {isEmpty && (
+        <TodayList
+          sections={[]}
+          streetsByClosingId={{}}
+          header={<EmptyToday isCurrent={!isStale} closingCount={closingCount} />}
+        />
+      )}
+      {data && !isEmpty && <TodayBoard data={data} scope={scope} />}
+    </AppScreen>
+  )
+}
