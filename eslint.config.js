@@ -45,7 +45,7 @@ function restrictImports(files, ...patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'dev/.state', 'test/.output']),
+  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'dev/.state', 'test/output']),
   js.configs.recommended,
   tseslint.configs.recommended,
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },

@@ -22,7 +22,7 @@ export const SCENARIOS: Scenario[] = [
     ageDays: 13,
     buyers: ['Dana Whitlock'],
     seller: 'Russell Amadi',
-    lateTitles: ['Survey', 'Check that the survey and HOA papers are in'],
+    lateTitles: ['Survey', 'Have the buyer get insurance quotes'],
     thread: 'clientUpdate',
   },
   {
@@ -38,10 +38,10 @@ export const SCENARIOS: Scenario[] = [
     address: '902 Quarry Oak Ln, Cedar Park, TX 78613',
     priceDollars: 529_000,
     checklistId: 'listing',
-    ageDays: 34,
+    ageDays: 35,
     buyers: ['Victor Huang'],
     seller: 'Noreen Castillo',
-    lateTitles: ['Payoff authorization'],
+    lateTitles: ['Settlement statement'],
     thread: 'sentChase',
   },
   {

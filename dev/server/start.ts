@@ -1,7 +1,7 @@
 // Entry point of `npm run dev`. With --reset, deletes the saved data first.
 import { mkdir, rm } from 'node:fs/promises'
 import { parseArgs } from 'node:util'
-import { USER_ROLE_LABELS } from '@keyday/shared'
+import { getSetPasswordPath, USER_ROLE_LABELS } from '@keyday/shared'
 import { execa } from 'execa'
 import waitOn from 'wait-on'
 import { runScheduledJobs } from '../../apps/functions/src/scheduled-jobs'
@@ -29,7 +29,7 @@ const webUrl = `http://${host}:${ports.web}`
 /** The Auth emulator logs password reset links instead of emailing them. */
 function printPasswordResetLink(logLine: string): void {
   const code = /To reset the password .*oobCode=([\w-]+)/.exec(logLine)?.[1]
-  if (code) console.log(`Password reset link: ${webUrl}/set-password?code=${code}`)
+  if (code) console.log(`Password reset link: ${webUrl}${getSetPasswordPath(code)}`)
 }
 
 function printLogins(): void {
