@@ -3,9 +3,28 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   getFirestore,
+  GrpcStatus,
   type Query,
   type QuerySnapshot,
+  type Transaction,
 } from 'firebase-admin/firestore'
+
+/**
+ * Runs a transaction that is retried on contention. A read in a transaction that contention has
+ * aborted can fail with `INVALID_ARGUMENT`, so that error is mapped to `ABORTED`, which the SDK retries.
+ */
+export function runTransaction<Result>(
+  runAttempt: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return getFirestore().runTransaction((transaction) =>
+    runAttempt(transaction).catch((error: Error & { code?: unknown }) => {
+      if (error.code === GrpcStatus.INVALID_ARGUMENT && /transaction/i.test(error.message)) {
+        error.code = GrpcStatus.ABORTED
+      }
+      throw error
+    }),
+  )
+}
 
 export function getUserRef(userId: string): DocumentReference {
   return getFirestore().collection('users').doc(userId)

@@ -16,6 +16,7 @@ import {
 } from 'firebase-functions/https'
 import { decodeDocument, getUserRef } from '../database'
 import { logFailure } from '../log-failure'
+import { toWellFormed } from '../well-formed'
 
 export type Callable<Name extends CallableName> = CallableFunction<
   unknown,
@@ -57,7 +58,7 @@ export function defineCallable<Name extends CallableName>(
     try {
       const caller = await loadCaller(request.auth?.uid)
       if (name in OWNER_CALLABLES) assertWorkspaceOwner(caller)
-      const input = parseInput(CALLABLES[name], request.data) as CallableInput<Name>
+      const input = toWellFormed(parseInput(CALLABLES[name], request.data)) as CallableInput<Name>
       return await handleCall(input, caller)
     } catch (error) {
       throw toHttpsError(name, error)

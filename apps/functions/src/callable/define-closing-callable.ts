@@ -8,8 +8,8 @@ import {
   NOT_FOUND_MESSAGE,
   type User,
 } from '@keyday/shared'
-import { getFirestore, type Transaction } from 'firebase-admin/firestore'
-import { decodeDocument, getClosingRef } from '../database'
+import type { Transaction } from 'firebase-admin/firestore'
+import { decodeDocument, getClosingRef, runTransaction } from '../database'
 import { ClosingTransaction } from './closing-transaction'
 import { type Callable, defineCallable } from './define-callable'
 
@@ -38,7 +38,7 @@ export function runClosingTransaction<Result>(
   caller: User,
   runOperation: (transaction: ClosingTransaction) => Result | Promise<Result>,
 ): Promise<Result> {
-  return getFirestore().runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const closing = await loadVisibleClosing(transaction, closingId, caller)
     if (closing.status === 'deleting') throw new KeydayError('not-found', NOT_FOUND_MESSAGE)
     return runOperation(new ClosingTransaction(transaction, closing, caller, Date.now()))

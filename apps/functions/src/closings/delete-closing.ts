@@ -7,8 +7,9 @@ import {
 import { getFirestore } from 'firebase-admin/firestore'
 import { defineCallable } from '../callable/define-callable'
 import { type DeletingClosing, loadVisibleClosing } from '../callable/define-closing-callable'
-import { decodeDocuments, getClosingRef } from '../database'
+import { decodeDocuments, getClosingRef, runTransaction } from '../database'
 import { getDiscardedFileRef } from '../documents/discarded-files'
+import { logFailure } from '../log-failure'
 import { listAccessFieldRefs, updateAccessFields } from './access-fields'
 
 /** Each step is idempotent, and the closing is deleted last, so an interrupted run can be repeated. */
@@ -37,11 +38,13 @@ export async function finishInterruptedDeletions(): Promise<void> {
     .collection('closings')
     .where('status', '==', 'deleting')
     .get()
-  for (const closing of decodeDocuments<DeletingClosing>(snapshot)) await finishDeletion(closing)
+  for (const closing of decodeDocuments<DeletingClosing>(snapshot)) {
+    await finishDeletion(closing).catch((error: unknown) => logFailure('finishDeletion', error))
+  }
 }
 
 export const deleteClosing = defineCallable('deleteClosing', async ({ closingId }, caller) => {
-  const deletedBy = await getFirestore().runTransaction(async (transaction) => {
+  const deletedBy = await runTransaction(async (transaction) => {
     const closing = await loadVisibleClosing(transaction, closingId, caller)
     if (!canManageClosing(caller, closing)) {
       throw new KeydayError('permission-denied', describeManagers('delete it'))

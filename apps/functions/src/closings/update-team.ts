@@ -18,6 +18,10 @@ export const updateTeam = defineClosingCallable(
       throw new KeydayError('permission-denied', describeManagers('change its team'))
     }
 
+    if (addUserIds.some((userId) => removeUserIds.includes(userId))) {
+      throw new KeydayError('invalid-argument', 'Choose either to add or to remove each person.')
+    }
+
     const users = await listWorkspaceUsers(closing.workspaceId)
     if (!addUserIds.every((userId) => users.some(({ id, active }) => id === userId && active))) {
       throw new KeydayError(

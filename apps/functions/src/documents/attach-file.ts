@@ -12,7 +12,7 @@ import { defineClosingCallable } from '../callable/define-closing-callable'
 import { recordHistory } from '../closings/history'
 import { listWorkspaceUsers } from '../database'
 import { notifyMembers } from '../notifications/notify'
-import { assertFileInClosing, discardFile } from './discarded-files'
+import { assertFileInClosing, assertNotDiscarded, discardFile } from './discarded-files'
 import { getDocumentTarget } from './edit-document'
 
 async function buildNewDocument(
@@ -42,6 +42,7 @@ export const attachFile = defineClosingCallable(
       transaction.findChild('documents', documentId),
       transaction.listChildren('documents', { fileKey: file.fileKey }),
       listWorkspaceUsers(closing.workspaceId),
+      assertNotDiscarded(transaction, file.fileKey),
     ])
     if (existingDocument?.fileKey === file.fileKey) return
     if (documentsWithFile.length > 0)

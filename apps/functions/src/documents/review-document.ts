@@ -1,6 +1,8 @@
 import { type ClosingDocument, KeydayError, NO_FILE_STATE } from '@keyday/shared'
 import { defineClosingCallable } from '../callable/define-closing-callable'
 import { recordHistory } from '../closings/history'
+import { requireDraft } from '../drafts/pending-draft'
+import { discardPendingDraft } from '../drafts/resolve-draft'
 import { discardFile } from './discarded-files'
 import { getDocumentTarget } from './edit-document'
 
@@ -30,6 +32,12 @@ export const removeFile = defineClosingCallable(
     assertCurrentFile(document, fileKey)
 
     const reason = returnedReason || null
+    // The next chase must give the reason, so it cannot reopen a draft from before the return.
+    if (reason && document.pendingDraftId) {
+      const draft = await requireDraft(transaction, document.pendingDraftId)
+      await discardPendingDraft(transaction, draft)
+    }
+
     transaction.updateChild('documents', documentId, { ...NO_FILE_STATE, returnedReason: reason })
     discardFile(transaction, fileKey)
     recordHistory(transaction, getDocumentTarget(document), {

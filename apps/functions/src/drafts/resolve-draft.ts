@@ -38,6 +38,15 @@ async function resolveDraft(
   }
 }
 
+/** Reads before it writes, so it must precede the transaction's other writes. */
+export async function discardPendingDraft(
+  transaction: ClosingTransaction,
+  draft: DraftMessage,
+): Promise<void> {
+  const chasedDocuments = await transaction.listChildren('documents', { pendingDraftId: draft.id })
+  await resolveDraft(transaction, draft, chasedDocuments, null)
+}
+
 export const approveDraft = defineClosingCallable(
   'approveDraft',
   async ({ messageId, expectedRevision, approvalId }, transaction) => {
@@ -81,12 +90,9 @@ export const approveDraft = defineClosingCallable(
 export const discardDraft = defineClosingCallable(
   'discardDraft',
   async ({ messageId }, transaction) => {
-    const [draft, chasedDocuments] = await Promise.all([
-      requireDraft(transaction, messageId),
-      transaction.listChildren('documents', { pendingDraftId: messageId }),
-    ])
+    const draft = await requireDraft(transaction, messageId)
     if (draft.draftStatus === 'discarded') return
     assertPending(draft)
-    await resolveDraft(transaction, draft, chasedDocuments, null)
+    await discardPendingDraft(transaction, draft)
   },
 )

@@ -11,7 +11,7 @@ import {
 } from '@keyday/shared'
 import { getFirestore, type Query } from 'firebase-admin/firestore'
 import pLimit from 'p-limit'
-import { decodeDocument, decodeDocuments, getUserRef } from '../database'
+import { decodeDocument, decodeDocuments, getUserRef, runTransaction } from '../database'
 import { logFailure } from '../log-failure'
 import { resolveTimeZone } from '../time-zone'
 import {
@@ -60,7 +60,7 @@ async function loadReminder(
 async function sendReminder(user: User, localDate: CalendarDate, now: Instant): Promise<void> {
   const reminder = await loadReminder(user, localDate)
   // The transaction re-reads `lastReminderDate`, because runs of the schedule can overlap.
-  await getFirestore().runTransaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const currentUser = decodeDocument<User>(await transaction.get(getUserRef(user.id)))
     if (!currentUser || !needsReminder(currentUser, localDate)) return
     transaction.update(getUserRef(user.id), { lastReminderDate: localDate })

@@ -1,4 +1,4 @@
-import { type Party, pickChangedFields, type RemovedParty } from '@keyday/shared'
+import { addressDraft, type Party, pickChangedFields, type RemovedParty } from '@keyday/shared'
 import type { ClosingTransaction } from '../callable/closing-transaction'
 import { defineClosingCallable } from '../callable/define-closing-callable'
 import { type HistoryTarget, recordChanges, recordRemoval } from '../closings/history'
@@ -15,11 +15,25 @@ export async function listRemovedParties(transaction: ClosingTransaction): Promi
   }))
 }
 
+/** A party's first contact details are a change only if the party replaces a removed one. */
+async function isContactChange(
+  transaction: ClosingTransaction,
+  party: Party,
+  update: Partial<Party>,
+): Promise<boolean> {
+  if (!('email' in update || 'phone' in update)) return false
+  if (party.email !== null || party.phone !== null) return true
+  const removedParties = await listRemovedParties(transaction)
+  const { draftRecipients } = addressDraft([{ ...party, ...update }], removedParties)
+  return draftRecipients.some(({ contactChangedAt }) => contactChangedAt !== null)
+}
+
 export const updateParty = defineClosingCallable(
   'updateParty',
   async ({ partyId, changes }, transaction) => {
     const party = await transaction.requireChild('parties', partyId)
     const update = pickChangedFields(party, changes)
+    const hasContactChanged = await isContactChange(transaction, party, update)
 
     if (update.role !== undefined) {
       for (const { id } of await transaction.listChildren('documents', {
@@ -28,12 +42,9 @@ export const updateParty = defineClosingCallable(
         transaction.updateChild('documents', id, { requestedFromRole: update.role })
       }
     }
-    const hadContactDetails =
-      party.email !== null || party.phone !== null || party.contactChangedAt !== null
-    const isContactChange = hadContactDetails && ('email' in update || 'phone' in update)
     transaction.updateChild('parties', partyId, {
       ...update,
-      ...(isContactChange && { contactChangedAt: transaction.now }),
+      ...(hasContactChanged && { contactChangedAt: transaction.now }),
     })
     recordChanges(transaction, getPartyTarget(party), party, update)
   },

@@ -1,5 +1,11 @@
-import { KeydayError, planTaskUpdate, type Task } from '@keyday/shared'
-import type { ClosingTransaction } from '../callable/closing-transaction'
+import {
+  canViewClosing,
+  type Closing,
+  KeydayError,
+  planTaskUpdate,
+  type Task,
+  type User,
+} from '@keyday/shared'
 import { defineClosingCallable } from '../callable/define-closing-callable'
 import {
   type HistoryTarget,
@@ -7,26 +13,30 @@ import {
   recordHistory,
   recordRemoval,
 } from '../closings/history'
+import { decodeDocument, getUserRef } from '../database'
 
 function getTaskTarget({ id, title }: Task): HistoryTarget {
   return { subject: 'task', subjectId: id, label: title }
 }
 
 /** The workspace owner may take a task without joining the team. */
-function isAssignable(assigneeId: string | null, { closing, caller }: ClosingTransaction): boolean {
-  return assigneeId === null || assigneeId === caller.id || closing.memberIds.includes(assigneeId)
+async function isAssignable(assigneeId: string | null, closing: Closing): Promise<boolean> {
+  if (assigneeId === null) return true
+  const assignee = decodeDocument<User>(await getUserRef(assigneeId).get())
+  return assignee !== null && canViewClosing(assignee, closing)
 }
 
 export const updateTask = defineClosingCallable(
   'updateTask',
   async ({ taskId, changes }, transaction) => {
+    const { closing, now } = transaction
     const task = await transaction.requireChild('tasks', taskId)
-    const update = planTaskUpdate(task, changes, transaction.closing, transaction.now)
-    if (!isAssignable(update.assigneeId ?? null, transaction)) {
+    const update = planTaskUpdate(task, changes, closing, now)
+    if (!(await isAssignable(update.assigneeId ?? null, closing))) {
       throw new KeydayError('failed-precondition', "That person is not on this closing's team.")
     }
     // The assignee may have left the team while the task was done.
-    if (update.done === false && !isAssignable(task.assigneeId, transaction))
+    if (update.done === false && !(await isAssignable(task.assigneeId, closing)))
       update.assigneeId ??= null
 
     transaction.updateChild('tasks', taskId, update)

@@ -14,11 +14,12 @@ import type { ClosingTransaction } from '../callable/closing-transaction'
 import { defineCallable } from '../callable/define-callable'
 import { runClosingTransaction } from '../callable/define-closing-callable'
 import { buildAssistantContext, loadAssistantRecords } from './assistant-context'
-import { finishRun, type ModelRun, queryModel } from './model-run'
+import { createTimeoutResult, finishRun, type ModelRun, queryModel } from './model-run'
 import { readModelSettings } from './model-settings'
 import { countRequest, listRecentRequestTimes } from './rate-limit'
 import { buildNewThread, getLastMessageFields, writeUserMessage } from './thread-state'
-import { loadThreadReaders, writeOutcome } from './write-outcome'
+import { decrementUnreadCounts, loadThreadReaders } from './unread-counts'
+import { writeOutcome } from './write-outcome'
 
 type Input = CallableInput<'assistantReply'>
 
@@ -80,6 +81,11 @@ async function startRun(input: Input, transaction: ClosingTransaction): Promise<
   const body = describeRequest(request, context)
   if (!requestMessage)
     writeUserMessage(transaction, { id: requestMessageId, threadId, kind: 'text', body })
+  // A retry replaces the error of the previous attempt.
+  if (previousOutcome) {
+    transaction.deleteChild('messages', runId)
+    decrementUnreadCounts(transaction, previousOutcome, readers)
+  }
 
   const settings = readModelSettings()
   if (request.type !== 'text' || settings === null) {
@@ -95,8 +101,12 @@ async function startRun(input: Input, transaction: ClosingTransaction): Promise<
       'failed-precondition',
       'The assistant is still working on the last request.',
     )
+  // An overdue run gets its outcome here, because `expireRun` cannot find it once it is replaced.
+  if (thread.run && thread.run.id !== runId) {
+    const outcome = createTimeoutResult(thread.run).reply
+    writeOutcome(transaction, { thread, readers, runId: thread.run.id, outcome })
+  }
   const run = { id: runId, userId: caller.id, request, deadlineAt: now + LIMITS.assistantTimeoutMs }
-  if (previousOutcome) transaction.deleteChild('messages', runId)
   transaction.setChild('threads', { ...thread, ...getLastMessageFields(transaction, body), run })
   return { ...output, modelRun: { settings, context, threadId, run, text: request.text } }
 }

@@ -20,7 +20,9 @@ import type { ClosingTransaction } from '../callable/closing-transaction'
 import { defineClosingCallable } from '../callable/define-closing-callable'
 import { decodeDocuments, getClosingRef } from '../database'
 import { logFailure } from '../log-failure'
-import { loadThreadReaders, type RunOutcome, writeOutcome } from './write-outcome'
+import { toWellFormed } from '../well-formed'
+import { loadThreadReaders } from './unread-counts'
+import { type RunOutcome, writeOutcome } from './write-outcome'
 
 export interface ModelRun {
   settings: ModelSettings
@@ -37,6 +39,10 @@ interface ModelResult {
 
 function createErrorResult({ request }: AssistantRun, body: string): ModelResult {
   return { reply: { kind: 'error', body, links: [], request } }
+}
+
+export function createTimeoutResult(run: AssistantRun): ModelResult {
+  return createErrorResult(run, ASSISTANT_TIMEOUT_MESSAGE)
 }
 
 async function listRecentMessages(closingId: string, threadId: string): Promise<Message[]> {
@@ -63,7 +69,7 @@ export async function queryModel({
       createLanguageModel(settings),
       listRecentMessages(context.closing.id, threadId),
     ])
-    return await askModel({ model, text, context, messages, signal })
+    return toWellFormed(await askModel({ model, text, context, messages, signal }))
   } catch (error) {
     logFailure('queryModel', error)
     return createErrorResult(run, getErrorMessage(error))
@@ -104,7 +110,7 @@ export async function finishRun(
   if (thread.run?.id !== run.id || thread.run.deadlineAt !== run.deadlineAt) return
 
   const { reply, replacedDraft } =
-    transaction.now > run.deadlineAt ? createErrorResult(run, ASSISTANT_TIMEOUT_MESSAGE) : result
+    transaction.now > run.deadlineAt ? createTimeoutResult(run) : result
   let outcome = reply
   if (reply.kind === 'draft' && (await hasDraftConflict(transaction, reply, replacedDraft))) {
     outcome = createTextReply(
@@ -125,6 +131,6 @@ export const expireRun = defineClosingCallable(
     if (run.userId !== transaction.caller.id && transaction.now < run.deadlineAt) {
       throw new KeydayError('failed-precondition', 'The assistant is still working.')
     }
-    await finishRun(transaction, threadId, run, createErrorResult(run, ASSISTANT_TIMEOUT_MESSAGE))
+    await finishRun(transaction, threadId, run, createTimeoutResult(run))
   },
 )

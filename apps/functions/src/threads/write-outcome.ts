@@ -1,63 +1,19 @@
 import type { Reply } from '@keyday/assistant'
 import {
-  canViewClosing,
   encodeFields,
   type ErrorMessage,
-  getAccessFields,
   getStreet,
   getThreadPath,
-  getThreadReadId,
   type Message,
   type Thread,
-  type ThreadRead,
-  type User,
 } from '@keyday/shared'
 import { FieldValue } from 'firebase-admin/firestore'
 import type { ClosingTransaction } from '../callable/closing-transaction'
-import { listWorkspaceUsers } from '../database'
 import { notifyMembers } from '../notifications/notify'
 import { getLastMessageFields } from './thread-state'
+import { incrementUnreadCounts, type ThreadReaders } from './unread-counts'
 
 export type RunOutcome = Reply | Pick<ErrorMessage, 'kind' | 'body' | 'links' | 'request'>
-
-export interface ThreadReaders {
-  users: User[]
-  threadReads: ThreadRead[]
-}
-
-export async function loadThreadReaders(
-  transaction: ClosingTransaction,
-  threadId: string,
-): Promise<ThreadReaders> {
-  const [users, threadReads] = await Promise.all([
-    listWorkspaceUsers(transaction.closing.workspaceId),
-    transaction.listChildren('threadReads', { threadId }),
-  ])
-  return { users, threadReads }
-}
-
-function incrementUnreadCounts(
-  transaction: ClosingTransaction,
-  thread: Thread,
-  { users, threadReads }: ThreadReaders,
-): void {
-  const { closing, now } = transaction
-  for (const user of users) {
-    const threadRead = threadReads.find(({ userId }) => userId === user.id)
-    // An existing count is maintained while its user is deactivated, so it is right on their return.
-    if (!threadRead && !canViewClosing(user, closing)) continue
-    transaction.setChild('threadReads', {
-      ...getAccessFields(closing),
-      id: getThreadReadId(thread.id, user.id),
-      threadId: thread.id,
-      userId: user.id,
-      threadTitle: thread.title,
-      lastMessageAt: now,
-      lastReadAt: threadRead?.lastReadAt ?? now - 1,
-      unreadCount: (threadRead?.unreadCount ?? 0) + 1,
-    })
-  }
-}
 
 function buildMessage(
   { closing, caller, now }: ClosingTransaction,

@@ -5,9 +5,14 @@ import {
   pickChangedFields,
   type User,
 } from '@keyday/shared'
-import { getFirestore } from 'firebase-admin/firestore'
 import { assertWorkspaceOwner, defineCallable } from '../callable/define-callable'
-import { decodeDocuments, getUserRef, getWorkspaceRef, queryWorkspaceUsers } from '../database'
+import {
+  decodeDocuments,
+  getUserRef,
+  getWorkspaceRef,
+  queryWorkspaceUsers,
+  runTransaction,
+} from '../database'
 import { provisionAccount } from './provision-account'
 
 export const createAccount = defineCallable(
@@ -18,7 +23,7 @@ export const createAccount = defineCallable(
 )
 
 export const updateAccount = defineCallable('updateAccount', ({ userId, changes }, caller) =>
-  getFirestore().runTransaction(async (transaction) => {
+  runTransaction(async (transaction) => {
     const users = decodeDocuments<User>(
       await transaction.get(queryWorkspaceUsers(caller.workspaceId)),
     )
