@@ -60,7 +60,8 @@ export function CheckRow({
   isChecked,
   onChange,
   ...props
-}: CheckProps & Pick<RowProps, 'title' | 'detail' | 'trailing' | 'disabled'>): ReactNode {
+}: CheckProps &
+  Pick<RowProps, 'title' | 'detail' | 'trailing' | 'disabled' | 'children'>): ReactNode {
   return (
     <Row
       {...props}

@@ -20,6 +20,7 @@ export function DateField({
   onChange,
   readOnly,
   trailing,
+  inputRef,
   ...field
 }: DateFieldProps): ReactNode {
   const today = useToday()
@@ -52,6 +53,7 @@ export function DateField({
   return (
     <TextField
       {...field}
+      ref={inputRef}
       value={typedText ?? (date ? formatDate(date, today) : (value ?? ''))}
       placeholder={readOnly ? 'Not set' : 'mm/dd/yyyy'}
       autoComplete="off"

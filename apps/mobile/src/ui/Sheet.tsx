@@ -67,7 +67,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
+            contentContainerStyle={[styles.body, Boolean(footer) && styles.bodyAboveFooter]}
             tabIndex={0}
           >
             {children}
@@ -116,5 +116,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   titles: { paddingTop: 10 },
   body: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 12 },
-  footer: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  bodyAboveFooter: { paddingBottom: GUTTER },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }))

@@ -7,7 +7,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant
   color?: ColorName
   weight?: '400' | '500' | '600' | '700'
-  align?: 'center' | 'right'
+  align?: 'left' | 'center' | 'right'
 }
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS)
@@ -16,7 +16,8 @@ export function Text({
   variant = 'body',
   color = 'text',
   weight,
-  align,
+  // Without a default, the web right-aligns text that starts with a right-to-left letter.
+  align = 'left',
   style,
   ...props
 }: TextProps): ReactNode {
@@ -26,9 +27,8 @@ export function Text({
       {...props}
       style={[
         variantStyles[variant],
-        { color: colors[color] },
+        { color: colors[color], textAlign: align },
         weight && { fontWeight: weight },
-        align && { textAlign: align },
         style,
       ]}
     />

@@ -22,9 +22,10 @@ export function Touchable({
   role = 'button',
   ...props
 }: TouchableProps): ReactNode {
-  // react-native-web handles the space bar only for the button role.
+  // react-native-web handles Space only on buttons, and leaves Enter on links to the browser.
   function handleKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ' || role === 'button' || props.disabled) return
+    const activationKey = role === 'link' ? 'Enter' : ' '
+    if (event.key !== activationKey || role === 'button' || props.disabled) return
     event.preventDefault()
     onPress()
   }

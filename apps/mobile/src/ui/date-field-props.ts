@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
+import type { TextInput } from 'react-native'
 import type { FieldProps } from './Field'
 
 export interface DateFieldProps extends FieldProps {
@@ -7,4 +8,6 @@ export interface DateFieldProps extends FieldProps {
   onChange: (value: string | null) => void
   readOnly?: boolean
   trailing?: ReactNode
+  /** Set on the web only, where the field is a text input. */
+  inputRef?: Ref<TextInput>
 }
