@@ -1,16 +1,22 @@
-import { type ClosingDocument, getDocumentPath, getSegmentPath } from '@keyday/shared'
+import { type ClosingDocument, getDocumentPath } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
-import { navigateBack, useCallServer, useShareLink } from '../../shell'
+import { useCallServer, useShareLink } from '../../shell'
 import { ConfirmSheet, MenuItem, MenuSheet } from '../../ui'
 import type { RecordSheetProps } from '../closings/use-closing-record'
 import { UploadSheet } from '../uploads/UploadSheet'
 import { DocumentSheet } from './DocumentSheet'
 
+interface DocumentMenuProps extends RecordSheetProps {
+  document: ClosingDocument
+  onDelete: () => Promise<void>
+}
+
 export function DocumentMenu({
   record,
   document: liveDocument,
+  onDelete,
   onClose,
-}: RecordSheetProps & { document: ClosingDocument }): ReactNode {
+}: DocumentMenuProps): ReactNode {
   const callServer = useCallServer()
   const shareLink = useShareLink()
   const [step, setStep] = useState<'menu' | 'edit' | 'replace' | 'deleteFile' | 'delete'>('menu')
@@ -48,11 +54,7 @@ export function DocumentMenu({
         message={`“${name}”${fileKey ? ' and its file' : ''} will be deleted for the whole team.`}
         submitLabel="Delete document"
         isDestructive
-        onConfirm={() =>
-          callServer('deleteDocument', { closingId, documentId }).then(() =>
-            navigateBack(getSegmentPath(closingId, 'documents')),
-          )
-        }
+        onConfirm={onDelete}
         onClose={onClose}
       />
     )
@@ -68,7 +70,7 @@ export function DocumentMenu({
       <MenuItem icon="share" label="Share link" onPress={shareDocument} />
       {fileKey !== null && (
         <MenuItem
-          icon="upload"
+          icon="files"
           label="Replace file"
           needsConnection
           onPress={() => setStep('replace')}

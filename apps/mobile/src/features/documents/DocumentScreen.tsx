@@ -13,7 +13,7 @@ import {
 } from '@keyday/shared'
 import { useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
-import { AppScreen } from '../../shell'
+import { AppScreen, navigateBack, useCallServer } from '../../shell'
 import type { Tone } from '../../theme/tokens'
 import {
   Card,
@@ -22,6 +22,7 @@ import {
   Notice,
   Pill,
   Row,
+  ScreenFooter,
   ScrollBody,
   useToday,
   VStack,
@@ -50,17 +51,20 @@ function RequestCard({
   const today = useToday()
   const { dueDate, anchorDate, createdAt, lastChasedAt } = document
   const isOutstanding = document.status === 'requested' && document.closingActive
+  const owingParty = describeOwingParty(document, parties)
+  const hasSchedule = (dueDate ?? anchorDate) !== null
+  if (document.fileKey !== null && owingParty === null && !hasSchedule) return null
   return (
     <Card>
       <Row
-        title={describeOwingParty(document, parties) ?? 'No party chosen'}
+        title={owingParty ?? 'No party chosen'}
         detail={joinDetails(
           `Added ${formatInstant(createdAt, today)}`,
           lastChasedAt !== null && `Last chased ${formatInstant(lastChasedAt, today)}`,
         )}
         leading={<IconTile name="person" />}
       />
-      {(dueDate ?? anchorDate) !== null && (
+      {hasSchedule && (
         <Row
           title={dueDate ? `Needed by ${formatDate(dueDate, today)}` : WAITING_ON_DATE_LABEL}
           detail={describeAnchor(document)}
@@ -77,11 +81,27 @@ export function DocumentScreen(): ReactNode {
     closingId: string
     documentId: string
   }>()
-  const view = selectChildView(useClosingRecord(closingId), ({ documents }) =>
+  const callServer = useCallServer()
+  const liveView = selectChildView(useClosingRecord(closingId), ({ documents }) =>
     documents.find(({ id }) => id === documentId),
   )
+  // Shown from the start of a deletion until the screen closes, in place of "Not found".
+  const [frozenView, setFrozenView] = useState<typeof liveView | null>(null)
+  const view = frozenView ?? liveView
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const parentPath = getSegmentPath(closingId, 'documents')
+
+  async function deleteDocument(): Promise<void> {
+    setFrozenView(liveView)
+    try {
+      await callServer('deleteDocument', { closingId, documentId })
+    } catch (error) {
+      setFrozenView(null)
+      throw error
+    }
+    navigateBack(parentPath)
+  }
+
   if (!view.data) return <AppScreen title="Document" parentPath={parentPath} view={view} />
 
   const { record, child: document } = view.data
@@ -110,12 +130,19 @@ export function DocumentScreen(): ReactNode {
             <FileCard key={document.fileKey} document={document} fileKey={document.fileKey} />
           )}
           <RequestCard document={document} parties={record.parties} />
-          <DocumentActions document={document} />
         </VStack>
         <SubjectHistory record={record} subjectId={document.id} />
       </ScrollBody>
+      <ScreenFooter>
+        <DocumentActions document={document} />
+      </ScreenFooter>
       {isMenuOpen && (
-        <DocumentMenu record={record} document={document} onClose={() => setIsMenuOpen(false)} />
+        <DocumentMenu
+          record={record}
+          document={document}
+          onDelete={deleteDocument}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </AppScreen>
   )

@@ -1,15 +1,10 @@
 import {
   type ClosingDocument,
-  type DocumentFields,
   documentFieldsSchema,
   findSoleOwingParty,
-  formatPartyRole,
   hasFields,
   NO_SCHEDULE,
   type Party,
-  PARTY_ROLE_LABELS,
-  PARTY_ROLES,
-  partyRoleSchema,
   pickChangedFields,
   type Schedule,
 } from '@keyday/shared'
@@ -18,42 +13,18 @@ import { FormProvider } from 'react-hook-form'
 import * as z from 'zod'
 import { createDocumentRequest } from '../../data/create-records'
 import { useCallServer, useNewRecordId, useWriter } from '../../shell'
-import { FormChoiceField, FormSheet, FormTextField, type Option, useSchemaForm } from '../../ui'
+import { FormChoiceField, FormSheet, FormTextField, useSchemaForm } from '../../ui'
 import type { RecordSheetProps } from '../closings/use-closing-record'
 import { isSameSchedule, scheduleFormSchema, toScheduleFormValues } from '../timeline/schedule-form'
 import { ScheduleFields } from '../timeline/ScheduleFields'
+import { listSourceOptions, resolveSource } from './party-options'
 
-/** `source` is a party's ID, or a role that has no party yet. */
 const formSchema = documentFieldsSchema
   .pick({ name: true })
   .extend({ source: z.string().nullable(), schedule: scheduleFormSchema })
 
 function getSource(document: ClosingDocument, parties: Party[]): string | null {
   return findSoleOwingParty(document, parties)?.id ?? document.requestedFromRole
-}
-
-function resolveSource(
-  source: string | null,
-  parties: Party[],
-): Pick<DocumentFields, 'requestedFromPartyId' | 'requestedFromRole'> {
-  const party = parties.find(({ id }) => id === source)
-  return {
-    requestedFromPartyId: party?.id ?? null,
-    requestedFromRole: party?.role ?? partyRoleSchema.safeParse(source).data ?? null,
-  }
-}
-
-function listSourceOptions(parties: Party[], initialSource: string | null): Option<string>[] {
-  const roles = PARTY_ROLES.filter(
-    (role) => role === initialSource || !parties.some((party) => party.role === role),
-  )
-  return [
-    ...parties.map(({ id, name, role }) => ({
-      value: id,
-      label: `${name}, ${formatPartyRole(role)}`,
-    })),
-    ...roles.map((role) => ({ value: role, label: PARTY_ROLE_LABELS[role] })),
-  ]
 }
 
 interface DocumentSheetProps extends RecordSheetProps {

@@ -76,11 +76,13 @@ export function DocumentsSegment({ record, focusedId }: SegmentProps): ReactNode
         focusedKey={focusedId}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState
-            icon="document"
-            title="No documents yet"
-            message="Upload what you have, and request what others owe."
-          />
+          newUploads.length > 0 ? null : (
+            <EmptyState
+              icon="document"
+              title="No documents yet"
+              message="Upload what you have, and request what others owe."
+            />
+          )
         }
       />
       {uploadProps && (

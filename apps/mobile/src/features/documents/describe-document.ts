@@ -13,10 +13,23 @@ import {
 const KILOBYTE = 1024
 const MEGABYTE = 1024 * KILOBYTE
 
+type SizeUnit = 'KB' | 'MB'
+
+function chooseUnit(sizeBytes: number): SizeUnit {
+  return sizeBytes <= 999 * KILOBYTE ? 'KB' : 'MB'
+}
+
+function formatAmount(sizeBytes: number, unit: SizeUnit): string {
+  return unit === 'KB' ? String(Math.ceil(sizeBytes / KILOBYTE)) : (sizeBytes / MEGABYTE).toFixed(1)
+}
+
 export function formatFileSize(sizeBytes: number): string {
-  return sizeBytes < MEGABYTE
-    ? `${Math.ceil(sizeBytes / KILOBYTE)} KB`
-    : `${(sizeBytes / MEGABYTE).toFixed(1)} MB`
+  const unit = chooseUnit(sizeBytes)
+  return `${formatAmount(sizeBytes, unit)} ${unit}`
+}
+
+export function formatProgress(sentBytes: number, totalBytes: number): string {
+  return `${formatAmount(sentBytes, chooseUnit(totalBytes))} of ${formatFileSize(totalBytes)}`
 }
 
 export function describeFile({ mimeType, sizeBytes }: ClosingDocument): string {

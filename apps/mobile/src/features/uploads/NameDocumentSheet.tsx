@@ -42,7 +42,7 @@ export function NameDocumentSheet({
         <FormTextField name="name" label="Document name" />
       </FormProvider>
       {openRequests.length > 0 && (
-        <Section title="Or it answers a request">
+        <Section title="Or upload it as a requested document">
           {openRequests.map((request) => (
             <Row
               key={request.id}

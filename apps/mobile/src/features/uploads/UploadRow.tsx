@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { Button, DetailText, IconButton, IconTile, ProgressBar, Row, VStack } from '../../ui'
-import { formatFileSize } from '../documents/describe-document'
+import { formatProgress } from '../documents/describe-document'
 import type { Upload } from './upload-store'
 import { useUploadStore } from './uploads-context'
 
@@ -23,7 +24,7 @@ export function UploadRow({ upload }: { upload: Upload }): ReactNode {
           )}
           <IconButton
             icon="close"
-            label="Cancel upload"
+            label={`${status === 'refused' ? 'Dismiss' : 'Cancel upload'}: ${target.name}`}
             disabled={status === 'attaching'}
             onPress={() => uploadStore?.cancelUpload(upload)}
           />
@@ -35,13 +36,13 @@ export function UploadRow({ upload }: { upload: Upload }): ReactNode {
           {error}
         </DetailText>
       ) : (
-        <VStack gap={3}>
-          <DetailText>
-            {formatFileSize(sentBytes)} of {formatFileSize(file.bytes.length)}
-          </DetailText>
+        <VStack gap={3} style={styles.progress}>
           <ProgressBar label="Upload progress" value={sentBytes} total={file.bytes.length} />
+          <DetailText>{formatProgress(sentBytes, file.bytes.length)}</DetailText>
         </VStack>
       )}
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ progress: { paddingTop: 4 } })

@@ -12,6 +12,7 @@ import {
   MenuItem,
   Notice,
   Sheet,
+  Text,
 } from '../../ui'
 import type { UploadFile } from '../../services/file-store'
 import { NameDocumentSheet } from './NameDocumentSheet'
@@ -20,6 +21,9 @@ import { ScanPages } from './ScanPages'
 import type { UploadTarget } from './upload-store'
 import { NO_FILE_STORE_MESSAGE, useUploadStore } from './uploads-context'
 import { type FileSelection, useFileSelection } from './use-file-selection'
+
+const REPLACEMENT_MESSAGE =
+  'The current file stays until the new one is stored. The new one needs approving again.'
 
 function SelectionStatus({ selection }: { selection: FileSelection }): ReactNode {
   if (selection.isPending && !selection.isPickerOpen)
@@ -53,17 +57,22 @@ export function UploadSheet({
   onClose,
 }: UploadSheetProps): ReactNode {
   const uploadStore = useUploadStore()
-  const [unnamedFile, setUnnamedFile] = useState<{ file: UploadFile; baseName: string } | null>(
-    null,
-  )
+  const [selectedFile, setSelectedFile] = useState<{
+    file: UploadFile
+    suggestedName: string
+  } | null>(null)
 
   function startUpload(uploadTarget: UploadTarget, file: UploadFile): void {
     uploadStore?.startUpload(uploadTarget, file)
     onClose()
   }
 
-  const selection = useFileSelection((file, baseName = '') =>
-    target ? startUpload(target, file) : setUnnamedFile({ file, baseName }),
+  // A drop can be accidental, and replacing deletes the current file.
+  const needsConfirmation = Boolean(droppedFiles && target?.fileKey)
+  const selection = useFileSelection((file, suggestedName = '') =>
+    target && !needsConfirmation
+      ? startUpload(target, file)
+      : setSelectedFile({ file, suggestedName }),
   )
   const selectFile = useEffectEvent(selection.selectFile)
   useEffect(() => {
@@ -79,13 +88,27 @@ export function UploadSheet({
     )
   // On iOS a sheet is drawn above every view controller, so it would cover the picker.
   if (selection.isPickerOpen && Platform.OS === 'ios') return null
-  if (unnamedFile) {
+  if (selectedFile && target) {
+    return (
+      <FormSheet
+        title="Replace the file?"
+        subtitle={title}
+        submitLabel="Replace"
+        onSubmit={() => startUpload(target, selectedFile.file)}
+        onClose={onClose}
+      >
+        <Text>{REPLACEMENT_MESSAGE}</Text>
+      </FormSheet>
+    )
+  }
+  if (selectedFile) {
     return (
       <NameDocumentSheet
+        key={selectedFile.suggestedName}
         closingId={closingId}
         openRequests={openRequests}
-        initialName={unnamedFile.baseName}
-        onSelect={(namedTarget) => startUpload(namedTarget, unnamedFile.file)}
+        initialName={selectedFile.suggestedName}
+        onSelect={(namedTarget) => startUpload(namedTarget, selectedFile.file)}
         onClose={onClose}
       />
     )
@@ -134,11 +157,7 @@ export function UploadSheet({
         <MenuItem icon="photo" label="Choose photos" onPress={selection.addFromPhotos} />
         <MenuItem icon="files" label="Choose a file" onPress={selection.selectFile} />
       </Card>
-      {target?.fileKey ? (
-        <DetailText>
-          The current file stays until the new one is stored. The new one needs approving again.
-        </DetailText>
-      ) : null}
+      {target?.fileKey ? <DetailText>{REPLACEMENT_MESSAGE}</DetailText> : null}
     </Sheet>
   )
 }

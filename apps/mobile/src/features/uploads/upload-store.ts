@@ -58,7 +58,7 @@ export class UploadStore extends Store<Upload[]> {
   async runUpload(upload: Upload): Promise<void> {
     try {
       const fileKey = upload.storedKey ?? (await this.sendFile(upload))
-      if (upload.controller.signal.aborted) return await this.dependencies.fileStore.remove(fileKey)
+      if (upload.controller.signal.aborted) return await this.removeUnattachedFile(fileKey)
       await this.attachFile(upload, fileKey)
       this.removeUpload(upload)
     } catch (error) {
@@ -105,7 +105,7 @@ export class UploadStore extends Store<Upload[]> {
   }
 
   private async attachFile(upload: Upload, fileKey: string): Promise<void> {
-    const { fileStore, callServer, unconfirmedFiles } = this.dependencies
+    const { callServer, unconfirmedFiles } = this.dependencies
     const { target, file } = upload
     const isFirstAttempt = upload.storedKey === null
     this.updateUpload(upload, {
@@ -125,10 +125,22 @@ export class UploadStore extends Store<Upload[]> {
       })
     } catch (error) {
       // After a lost response the file may be attached, so only a first refusal proves that it is not.
-      if (isFirstAttempt && !hasErrorCode(error, 'unavailable')) await fileStore.remove(fileKey)
+      if (isFirstAttempt && !hasErrorCode(error, 'unavailable'))
+        await this.removeUnattachedFile(fileKey)
       throw error
     }
     await unconfirmedFiles.removeKey(fileKey)
+  }
+
+  /** If the removal fails, the key is left for `discardAbandonedFiles`. */
+  private async removeUnattachedFile(fileKey: string): Promise<void> {
+    const { fileStore, unconfirmedFiles } = this.dependencies
+    try {
+      await fileStore.remove(fileKey)
+      await unconfirmedFiles.removeKey(fileKey)
+    } catch {
+      await unconfirmedFiles.addKey(fileKey, Date.now())
+    }
   }
 
   private updateUpload({ controller }: Upload, changes: Partial<Upload>): void {

@@ -4,8 +4,10 @@ import type { UploadFile } from '../../services/file-store'
 import { useAsyncAction } from '../../ui'
 import { type PickedFile, pickFiles, pickPhotos, takePhoto } from './pickers'
 import { readFileBytes } from './read-file-bytes'
+import { readPickedFile } from './read-picked-file'
 import { resizePhoto } from './resize-photo'
-import { assertFileSize, validateFile } from './validate-file'
+import { suggestDocumentName } from './suggest-name'
+import { validateFile } from './validate-file'
 
 export interface FileSelection {
   /** URIs of the scanned pages, in order. */
@@ -31,9 +33,9 @@ async function combinePages(pages: string[]): Promise<UploadFile> {
   return validateFile(await buildPdf(jpegs))
 }
 
-/** Calls `onSelect` with a validated file and, if it came from the file system, its base name. */
+/** Calls `onSelect` with a validated file and, if it came from the file system, a name for it. */
 export function useFileSelection(
-  onSelect: (file: UploadFile, baseName?: string) => void,
+  onSelect: (file: UploadFile, suggestedName?: string) => void,
 ): FileSelection {
   const action = useAsyncAction()
   const [pages, setPages] = useState<string[]>([])
@@ -68,19 +70,23 @@ export function useFileSelection(
     const uris = await openPicker(pickPhotos)
     const [firstUri] = uris
     if (firstUri && uris.length === 1 && pages.length === 0)
-      onSelect(await validateFile(await readFileBytes(firstUri)))
+      onSelect(await readPickedFile({ uri: firstUri }))
     else await addPages(uris)
   }
 
+  async function addDroppedPhotos(files: PickedFile[]): Promise<void> {
+    for (const file of files) {
+      if ((await readPickedFile(file)).mimeType === 'application/pdf')
+        throw new KeydayError('invalid-argument', 'Drop one PDF at a time, or several photos.')
+    }
+    await addPages(files.map(({ uri }) => uri))
+  }
+
   async function selectFile(droppedFiles?: PickedFile[]): Promise<void> {
-    const [file, ...otherFiles] = droppedFiles ?? (await openPicker(pickFiles))
-    if (otherFiles.length > 0) throw new KeydayError('invalid-argument', 'Drop one file at a time.')
-    if (!file) return
-    assertFileSize(file.size ?? 0)
-    onSelect(
-      await validateFile(await readFileBytes(file.uri)),
-      file.name.replace(/\.[a-z]{3,4}$/i, ''),
-    )
+    const files = droppedFiles ?? (await openPicker(pickFiles))
+    const [file] = files
+    if (files.length > 1 || pages.length > 0) await addDroppedPhotos(files)
+    else if (file) onSelect(await readPickedFile(file), suggestDocumentName(file.name))
   }
 
   return {

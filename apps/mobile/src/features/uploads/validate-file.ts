@@ -6,7 +6,6 @@ import {
   LIMITS,
   mimeTypeSchema,
 } from '@keyday/shared'
-import { fileTypeFromBuffer } from 'file-type/core'
 import type { UploadFile } from '../../services/file-store'
 
 const MIME_TYPE_SYNONYMS: Record<string, string> = {
@@ -21,10 +20,16 @@ const FORMAT_NAMES: Record<string, string> = {
   pptx: 'a PowerPoint file',
   cfb: 'a Word, Excel or Outlook file',
 }
+// PDF readers accept a header anywhere in this range, and scanners and mail gateways rely on it.
+const PDF_HEADER_RANGE_BYTES = 1024
 
 export function assertFileSize(sizeBytes: number): void {
   if (sizeBytes > LIMITS.fileBytes)
     throw new KeydayError('invalid-argument', FILE_TOO_LARGE_MESSAGE)
+}
+
+function hasPdfHeader(bytes: Uint8Array): boolean {
+  return /%PDF-\d\.\d/.test(String.fromCharCode(...bytes.subarray(0, PDF_HEADER_RANGE_BYTES)))
 }
 
 function describeFormat(extension: string | undefined): string {
@@ -36,7 +41,10 @@ function describeFormat(extension: string | undefined): string {
 export async function validateFile(bytes: Uint8Array<ArrayBuffer>): Promise<UploadFile> {
   if (bytes.length === 0) throw new KeydayError('invalid-argument', EMPTY_FILE_MESSAGE)
   assertFileSize(bytes.length)
+  // Imported on demand to keep the library out of the startup bundle.
+  const { fileTypeFromBuffer } = await import('file-type/core')
   const detected = await fileTypeFromBuffer(bytes).catch(() => undefined)
+  if (!detected && hasPdfHeader(bytes)) return { bytes, mimeType: 'application/pdf' }
   const mimeType = mimeTypeSchema.safeParse(
     detected && (MIME_TYPE_SYNONYMS[detected.mime] ?? detected.mime),
   ).data
