@@ -1,4 +1,9 @@
-import { type ChaseRequest, type ClosingDocument, compareByDueDate } from '@keyday/shared'
+import {
+  type ChaseRequest,
+  type ClosingDocument,
+  compareByDueDate,
+  findSoleOwingParty,
+} from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
 import { Card, EmptyState, IconTile, Row, Sheet } from '../../ui'
 import type { RecordSheetProps } from '../closings/use-closing-record'
@@ -6,7 +11,8 @@ import { describeOwingParty } from '../documents/describe-document'
 import { RequestDetail } from '../documents/RequestDetail'
 import { ChaseButton } from './ChaseButton'
 import { ChaseSheet } from './ChaseSheet'
-import { findChaseRecipientId, RecipientPrompt } from './RecipientPrompt'
+import { RecipientPrompt } from './RecipientPrompt'
+import { findChaseRecipientId } from './recipients'
 
 /** Picks the document and recipient of a chase that the caller sends in its own thread. */
 export function ChasePicker({
@@ -53,7 +59,11 @@ export function ChasePicker({
             title={document.name}
             detail={
               <RequestDetail
-                text={describeOwingParty(document, record.parties) ?? ''}
+                text={
+                  findSoleOwingParty(document, record.parties)?.name ??
+                  describeOwingParty(document, record.parties) ??
+                  ''
+                }
                 dueDate={document.dueDate}
               />
             }

@@ -7,7 +7,8 @@ import { RecordLoaderSheet } from '../closings/RecordLoaderSheet'
 import type { RecordSheetProps } from '../closings/use-closing-record'
 import { DraftCard } from '../drafts/DraftCard'
 import { useMarkThreadRead } from '../threads/use-unread'
-import { findChaseRecipientId, RecipientPrompt } from './RecipientPrompt'
+import { RecipientPrompt } from './RecipientPrompt'
+import { findChaseRecipientId } from './recipients'
 
 type DocumentSheetProps = RecordSheetProps & { document: ClosingDocument }
 

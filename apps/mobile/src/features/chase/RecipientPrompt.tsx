@@ -1,7 +1,6 @@
 import {
   type ClosingDocument,
   findOwingParties,
-  findSoleOwingParty,
   formatPartyRole,
   joinDetails,
   type Party,
@@ -11,16 +10,7 @@ import { type ReactNode, useState } from 'react'
 import { Avatar, Button, Card, Row, Sheet } from '../../ui'
 import type { RecordSheetProps } from '../closings/use-closing-record'
 import { PartySheet } from '../parties/PartySheet'
-
-function isReachable({ email, phone }: Party): boolean {
-  return email !== null || phone !== null
-}
-
-/** Returns the ID of the one party that owes `document` and has contact details, or `null`. */
-export function findChaseRecipientId(document: ClosingDocument, parties: Party[]): string | null {
-  const party = findSoleOwingParty(document, parties)
-  return party && isReachable(party) ? party.id : null
-}
+import { isReachable } from './recipients'
 
 interface RecipientPromptProps extends RecordSheetProps {
   document: ClosingDocument

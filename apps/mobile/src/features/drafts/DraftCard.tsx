@@ -1,14 +1,21 @@
-import {
-  type DraftMessage,
-  formatList,
-  formatPartyRole,
-  hasRecentContactChange,
-  WIRE_FRAUD_WARNING,
-} from '@keyday/shared'
+import { type DraftMessage, hasRecentContactChange, WIRE_FRAUD_WARNING } from '@keyday/shared'
 import type { ReactNode } from 'react'
 import type { Tone } from '../../theme/tokens'
-import { Card, CardBody, DetailText, Notice, Pill, Row, Text, useNow } from '../../ui'
+import {
+  Card,
+  CardBody,
+  DetailText,
+  HStack,
+  layoutStyles,
+  Notice,
+  Pill,
+  Text,
+  useNow,
+  VStack,
+} from '../../ui'
+import { describeRecipients } from './describe-draft'
 import { DraftControls, type DraftProps } from './DraftControls'
+import { Paragraphs } from './Paragraphs'
 
 const STATUS_PILLS: Record<DraftMessage['draftStatus'], { label: string; tone: Tone }> = {
   pending: { label: 'Needs approval', tone: 'soon' },
@@ -23,28 +30,33 @@ export function DraftCard(props: DraftProps): ReactNode {
     draftStatus === 'pending'
       ? draftRecipients.filter((recipient) => hasRecentContactChange(recipient, now))
       : []
-  const roles = [...new Set(draftRecipients.map(({ role }) => formatPartyRole(role)))]
   const isDiscarded = draftStatus === 'discarded'
   return (
     <Card>
-      <Row
-        title={`To ${formatList(draftRecipients.map(({ name }) => name))}, ${formatList(roles)}`}
-        detail={draftTo}
-        trailing={<Pill {...STATUS_PILLS[draftStatus]} />}
-      />
+      <CardBody>
+        <VStack gap={1}>
+          <HStack>
+            <Text variant="row" style={layoutStyles.fill}>
+              {describeRecipients(props.draft)}
+            </Text>
+            <Pill {...STATUS_PILLS[draftStatus]} />
+          </HStack>
+          <DetailText selectable>{draftTo}</DetailText>
+        </VStack>
+      </CardBody>
       <CardBody>
         {draftChannel === 'email' && (
           <Text weight="700" color={isDiscarded ? 'secondary' : 'text'} selectable>
             {draftSubject}
           </Text>
         )}
-        <Text
-          color={isDiscarded ? 'secondary' : 'text'}
-          numberOfLines={isDiscarded ? 1 : undefined}
-          selectable
-        >
-          {body}
-        </Text>
+        {isDiscarded ? (
+          <Text color="secondary" numberOfLines={1}>
+            {body}
+          </Text>
+        ) : (
+          <Paragraphs text={body} />
+        )}
         {draftChannel === 'email' && !isDiscarded && <DetailText>{WIRE_FRAUD_WARNING}</DetailText>}
         {changedRecipients.map(({ partyId, name }) => (
           <Notice

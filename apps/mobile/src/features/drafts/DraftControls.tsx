@@ -2,11 +2,9 @@ import {
   type AssistantRequest,
   type DraftMessage,
   findStaleReason,
-  formatInstant,
   formatList,
 } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
-import { useActiveSession, useUserLabel } from '../../shell'
 import {
   Button,
   DetailText,
@@ -16,12 +14,14 @@ import {
   useAsyncAction,
   useIsOffline,
   useNow,
-  useToday,
 } from '../../ui'
+import { RecipientPrompt } from '../chase/RecipientPrompt'
 import type { ClosingRecord } from '../closings/use-closing-record'
+import { getAppName } from './describe-draft'
 import { DraftEditSheet } from './DraftEditSheet'
-import { getRedraftRequest, listAlsoOwed } from './redraft-requests'
-import { type DraftActions, useDraftActions } from './use-draft-actions'
+import { findUnaddressedDocument, getRedraftRequest, listAlsoOwed } from './redraft-requests'
+import { SentControls } from './SentControls'
+import { useDraftActions } from './use-draft-actions'
 
 export interface DraftProps {
   record: ClosingRecord
@@ -30,75 +30,55 @@ export interface DraftProps {
   onDiscarded?: () => void
 }
 
-function getAppName({ draftChannel }: DraftMessage): string {
-  return draftChannel === 'email' ? 'mail app' : 'messages app'
-}
-
-function SentControls({
-  draft,
-  actions,
-}: {
-  draft: DraftMessage
-  actions: DraftActions
-}): ReactNode {
-  const { user } = useActiveSession()
-  const today = useToday()
-  const getUserLabel = useUserLabel()
-  const action = useAsyncAction()
-  const [isCopied, setIsCopied] = useState(false)
-  if (!draft.approval) return null
-
-  const { userId, approvedAt } = draft.approval
-  const nextStep =
-    userId === user.id
-      ? `Finish sending it in your ${getAppName(draft)}.`
-      : `It goes out from their ${getAppName(draft)}.`
-  return (
-    <>
-      <DetailText>
-        {getUserLabel(userId)} approved this, {formatInstant(approvedAt, today)}. {nextStep}
-      </DetailText>
-      <ErrorNotice message={action.error} />
-      <HStack wrap>
-        <Button
-          grow
-          variant="outline"
-          icon="open"
-          label="Open again"
-          onPress={() => action.run(actions.openInApp)}
-        />
-        <Button
-          grow
-          variant="outline"
-          icon={isCopied ? 'check' : 'copy'}
-          label={isCopied ? 'Copied' : 'Copy'}
-          onPress={() => action.run(() => actions.copyText().then(() => setIsCopied(true)))}
-        />
-      </HStack>
-    </>
-  )
-}
-
 export function DraftControls({ record, draft, onReplaced, onDiscarded }: DraftProps): ReactNode {
   const now = useNow()
   const isOffline = useIsOffline()
   const actions = useDraftActions(draft)
   const action = useAsyncAction()
   const [isEditing, setIsEditing] = useState(false)
+  const [isChoosingRecipient, setIsChoosingRecipient] = useState(false)
   const isDisabled = isOffline || action.isPending
   const redraftRequest = getRedraftRequest(draft, record)
   const replaceDraft = (request: AssistantRequest): Promise<void> =>
     action.run(() => actions.replaceDraft(request).then(onReplaced))
+  const unaddressedDocument = redraftRequest && findUnaddressedDocument(redraftRequest, record)
   const redraftAction =
     redraftRequest && draft.draftStatus !== 'sent'
-      ? { label: 'Redraft', onPress: () => replaceDraft(redraftRequest) }
+      ? {
+          label: 'Redraft',
+          onPress: () =>
+            unaddressedDocument ? setIsChoosingRecipient(true) : replaceDraft(redraftRequest),
+        }
       : undefined
+  const recipientPrompt = isChoosingRecipient && unaddressedDocument && (
+    <RecipientPrompt
+      record={record}
+      document={unaddressedDocument}
+      onSelect={(partyId) => {
+        setIsChoosingRecipient(false)
+        void replaceDraft({ type: 'chase', documentIds: [unaddressedDocument.id], partyId })
+      }}
+      onClose={() => setIsChoosingRecipient(false)}
+    />
+  )
+  // Rendered in every state, so that a teammate's action never discards text that is being typed.
+  const editSheet = isEditing && (
+    <DraftEditSheet
+      key="edit"
+      record={record}
+      draft={draft}
+      onSave={actions.editDraft}
+      onClose={() => setIsEditing(false)}
+    />
+  )
 
   if (draft.draftStatus !== 'pending') {
     return (
       <>
         <ErrorNotice message={action.error} action={redraftAction} />
         <SentControls draft={draft} actions={actions} />
+        {recipientPrompt}
+        {editSheet}
       </>
     )
   }
@@ -123,6 +103,8 @@ export function DraftControls({ record, draft, onReplaced, onDiscarded }: DraftP
             <Button {...redraftAction} grow needsConnection isBusy={action.isPending} />
           )}
         </HStack>
+        {recipientPrompt}
+        {editSheet}
       </>
     )
   }
@@ -146,7 +128,10 @@ export function DraftControls({ record, draft, onReplaced, onDiscarded }: DraftP
           }}
         />
       )}
-      <ErrorNotice message={action.error} action={redraftAction} />
+      <ErrorNotice
+        message={action.error}
+        action={actions.hasConflict ? redraftAction : undefined}
+      />
       <HStack wrap>
         {discardButton}
         <Button
@@ -166,14 +151,7 @@ export function DraftControls({ record, draft, onReplaced, onDiscarded }: DraftP
       <DetailText variant="pill" align="center">
         Approving marks it sent and opens it in your {getAppName(draft)}.
       </DetailText>
-      {isEditing && (
-        <DraftEditSheet
-          record={record}
-          draft={draft}
-          onSave={actions.editDraft}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {editSheet}
     </>
   )
 }

@@ -1,15 +1,27 @@
 import {
   draftFieldsSchema,
   type DraftMessage,
-  formatPartyRole,
   hasErrorCode,
   hasFields,
+  type Party,
   pickChangedFields,
 } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
 import { FormProvider } from 'react-hook-form'
-import { FormMultiChoiceField, FormSheet, FormTextField, useSchemaForm } from '../../ui'
+import {
+  Button,
+  Card,
+  FormMultiChoiceField,
+  FormSheet,
+  FormTextField,
+  Row,
+  useSchemaForm,
+} from '../../ui'
+import { isReachable } from '../chase/recipients'
 import type { RecordSheetProps } from '../closings/use-closing-record'
+import { listPartyOptions } from '../documents/party-options'
+import { PartySheet } from '../parties/PartySheet'
+import { describeRecipients } from './describe-draft'
 import type { DraftActions } from './use-draft-actions'
 
 interface DraftEditSheetProps extends RecordSheetProps {
@@ -25,9 +37,15 @@ export function DraftEditSheet({ record, draft, onSave, onClose }: DraftEditShee
   })
   // After one reported conflict, saving again overwrites the teammate's edit.
   const [baseRevision, setBaseRevision] = useState<number | null>(draft.draftRevision)
+  const [unreachableParty, setUnreachableParty] = useState<Party | null>(null)
+  const [isChoosingRecipients, setIsChoosingRecipients] = useState(false)
   const form = useSchemaForm(draftFieldsSchema, initialFields)
 
   const saveDraft = form.handleSubmit(async ({ partyIds, ...textFields }) => {
+    const partyWithoutContact = record.parties.find(
+      (party) => partyIds.includes(party.id) && !isReachable(party),
+    )
+    if (partyWithoutContact) return setUnreachableParty(partyWithoutContact)
     const changes = {
       ...pickChangedFields(initialFields, textFields),
       ...(partyIds.join() !== initialFields.partyIds.join() && {
@@ -43,6 +61,17 @@ export function DraftEditSheet({ record, draft, onSave, onClose }: DraftEditShee
     onClose()
   })
 
+  if (unreachableParty) {
+    const resumeEditing = (): void => setUnreachableParty(null)
+    return (
+      <PartySheet
+        record={record}
+        party={unreachableParty}
+        onReachable={resumeEditing}
+        onClose={resumeEditing}
+      />
+    )
+  }
   return (
     <FormSheet
       title="Edit draft"
@@ -52,20 +81,33 @@ export function DraftEditSheet({ record, draft, onSave, onClose }: DraftEditShee
       onClose={onClose}
     >
       <FormProvider {...form}>
+        {isChoosingRecipients ? (
+          <FormMultiChoiceField
+            name="partyIds"
+            label="To"
+            options={listPartyOptions(record.parties)}
+          />
+        ) : (
+          <Card>
+            <Row
+              title={describeRecipients(draft)}
+              trailingControl={
+                <Button
+                  variant="tinted"
+                  label="Change"
+                  accessibilityLabel="Change recipients"
+                  onPress={() => setIsChoosingRecipients(true)}
+                />
+              }
+            />
+          </Card>
+        )}
         <FormTextField name="subject" label="Subject" />
         <FormTextField
           name="body"
           label="Message"
           multiline
           hint="Emails always end with the wire fraud warning."
-        />
-        <FormMultiChoiceField
-          name="partyIds"
-          label="To"
-          options={record.parties.map(({ id, name, role }) => ({
-            value: id,
-            label: `${name}, ${formatPartyRole(role)}`,
-          }))}
         />
       </FormProvider>
     </FormSheet>

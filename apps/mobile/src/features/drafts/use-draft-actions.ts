@@ -13,6 +13,8 @@ import { useCallServer, useNewRecordId } from '../../shell'
 import { openContactUrl } from '../parties/open-contact-url'
 
 export interface DraftActions {
+  /** True if the last approval was refused because the draft or the record had changed. */
+  hasConflict: boolean
   approveDraft: () => Promise<void>
   discardDraft: () => Promise<void>
   editDraft: (expectedRevision: number, changes: Partial<DraftFields>) => Promise<void>
@@ -28,11 +30,13 @@ export function useDraftActions(draft: DraftMessage): DraftActions {
   const replacementRunId = useNewRecordId()
   // The revision that this user has had the chance to read. A teammate's edit fails one approval.
   const [reviewedRevision, setReviewedRevision] = useState(draft.draftRevision)
+  const [hasConflict, setHasConflict] = useState(false)
   const { closingId, threadId, id: messageId } = draft
   const openInApp = (): Promise<void> => openContactUrl(buildOutgoingUrl(draft, Platform.OS))
   const discardDraft = (): Promise<void> => callServer('discardDraft', { closingId, messageId })
 
   return {
+    hasConflict,
     async approveDraft() {
       try {
         await callServer('approveDraft', {
@@ -42,6 +46,7 @@ export function useDraftActions(draft: DraftMessage): DraftActions {
           expectedRevision: Math.min(reviewedRevision, draft.draftRevision),
         })
       } catch (error) {
+        setHasConflict(hasErrorCode(error, 'aborted'))
         if (hasErrorCode(error, 'aborted')) setReviewedRevision(draft.draftRevision)
         throw error
       }

@@ -1,21 +1,10 @@
-import { QUICK_ACTION_LABELS } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
-import { Platform, ScrollView, type TextInputKeyPressEvent, View } from 'react-native'
+import { Platform, type TextInputKeyPressEvent, View } from 'react-native'
 import { createThemedStyles } from '../../theme/theme'
 import { RADIUS } from '../../theme/tokens'
-import {
-  Button,
-  ErrorNotice,
-  HStack,
-  IconButton,
-  PlainInput,
-  ScreenFooter,
-  useIsOffline,
-} from '../../ui'
+import { ErrorNotice, HStack, IconButton, PlainInput, ScreenFooter, useIsOffline } from '../../ui'
+import { type QuickAction, QuickActions } from './QuickActions'
 import type { ComposerState } from './use-composer'
-
-export type QuickAction = keyof typeof QUICK_ACTION_LABELS
-const QUICK_ACTIONS = Object.keys(QUICK_ACTION_LABELS) as QuickAction[]
 
 interface ComposerProps {
   composer: ComposerState
@@ -28,7 +17,8 @@ export function Composer({ composer, isAssistantBusy, onQuickAction }: ComposerP
   const isOffline = useIsOffline()
   const [isFocused, setIsFocused] = useState(false)
   const { text, isNote, changeValue, submitText } = composer
-  const canSubmit = text.trim() !== '' && !isOffline && (isNote || !isAssistantBusy)
+  const canSubmit =
+    text.trim() !== '' && !isOffline && !(isNote ? composer.isSaving : isAssistantBusy)
   const placeholder = isNote ? 'Log a call or a note' : 'Ask about this closing'
 
   /** On a hardware keyboard, Enter sends and Shift+Enter adds a line. */
@@ -43,23 +33,7 @@ export function Composer({ composer, isAssistantBusy, onQuickAction }: ComposerP
     <ScreenFooter hasDivider={false}>
       <ErrorNotice message={composer.error} />
       <View style={[styles.box, isFocused && styles.focused]}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.quickActions}
-        >
-          {QUICK_ACTIONS.map((action) => (
-            <Button
-              key={action}
-              variant="muted"
-              label={QUICK_ACTION_LABELS[action]}
-              disabled={isAssistantBusy}
-              needsConnection
-              onPress={() => onQuickAction(action)}
-            />
-          ))}
-        </ScrollView>
+        <QuickActions disabled={isAssistantBusy || isOffline} onPress={onQuickAction} />
         <HStack gap={2} style={styles.inputRow}>
           <IconButton
             icon="note"
@@ -102,7 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.accent },
-  quickActions: { paddingHorizontal: 7, gap: 5 },
   inputRow: { paddingHorizontal: 4, alignItems: 'flex-end' },
   // A native multiline input grows with its text by default. A textarea needs `fieldSizing`.
   input: {

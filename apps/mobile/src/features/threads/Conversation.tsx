@@ -1,5 +1,4 @@
 import {
-  type AssistantRequest,
   getDocumentPath,
   getKeyDatePath,
   getSegmentPath,
@@ -12,10 +11,12 @@ import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { EmptyState, ScrollBody } from '../../ui'
 import { ChasePicker } from '../chase/ChasePicker'
+import { isReachable } from '../chase/recipients'
 import type { ClosingRecord } from '../closings/use-closing-record'
 import { PartySheet } from '../parties/PartySheet'
-import { Composer, type QuickAction } from './Composer'
+import { Composer } from './Composer'
 import { MessageList } from './MessageList'
+import type { QuickAction } from './QuickActions'
 import { SideSheet } from './SideSheet'
 import { useAssistant } from './use-assistant'
 import { useComposer } from './use-composer'
@@ -49,14 +50,16 @@ export function Conversation({
     else void assistant.sendRequest({ type })
   }
 
-  async function retryRequest(request: AssistantRequest, runId: string): Promise<void> {
-    if (await assistant.sendRequest(request, runId)) composer.confirmSent()
+  function openParty(partyId: string | null): void {
+    const party = record.parties.find(({ id }) => id === partyId)
+    const needsDetails = partyId === null || (party !== undefined && !isReachable(party))
+    if (needsDetails) setPartyEditor({ party })
+    else router.push(getSegmentPath(closingId, 'parties', partyId))
   }
 
   function openLink({ kind, targetId }: MessageLink): void {
     if (kind === 'side') setSheet('side')
-    else if (kind === 'party')
-      setPartyEditor({ party: record.parties.find(({ id }) => id === targetId) })
+    else if (kind === 'party') openParty(targetId)
     else if (kind === 'keyDate') router.push(getKeyDatePath(closingId, targetId as KeyDateName))
     else if (kind === 'document' && targetId) router.push(getDocumentPath(closingId, targetId))
     else router.push(getSegmentPath(closingId, 'tasks', targetId))
@@ -64,12 +67,12 @@ export function Conversation({
 
   return (
     <>
-      {messages.length === 0 && assistant.unsentRequestText === null && !assistant.isTyping ? (
+      {messages.length === 0 && assistant.unsentRequest === null && !assistant.isTyping ? (
         <ScrollBody>
           <EmptyState
             icon="assistant"
             title="How can I help?"
-            message="I know this closing's dates, parties, tasks and documents. Nothing goes out until you approve it."
+            message="I know this closing's dates, parties, tasks and documents. I only write drafts, and nothing goes out until you approve it."
           />
         </ScrollBody>
       ) : (
@@ -78,7 +81,7 @@ export function Conversation({
           assistant={assistant}
           onLoadOlder={onLoadOlder}
           onOpenLink={openLink}
-          onRetry={retryRequest}
+          onRetry={assistant.sendRequest}
         />
       )}
       <Composer

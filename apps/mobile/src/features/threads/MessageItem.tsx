@@ -1,18 +1,9 @@
 import type { AssistantRequest, Message, MessageLink } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
-import {
-  Button,
-  Card,
-  CardBody,
-  ErrorNotice,
-  Icon,
-  type IconName,
-  IconTile,
-  Row,
-  Text,
-} from '../../ui'
+import { Button, Card, CardBody, ErrorNotice, Icon, type IconName, IconTile, Row } from '../../ui'
 import type { ClosingRecord } from '../closings/use-closing-record'
 import { DraftCard } from '../drafts/DraftCard'
+import { Paragraphs } from '../drafts/Paragraphs'
 import { MessageFrame, UserMessage } from './MessageFrame'
 
 const LINK_ICONS: Record<MessageLink['kind'], IconName> = {
@@ -100,7 +91,7 @@ export function MessageItem({
       {message.kind === 'text' && (
         <Card>
           <CardBody>
-            <Text selectable>{body}</Text>
+            <Paragraphs text={body} />
           </CardBody>
         </Card>
       )}

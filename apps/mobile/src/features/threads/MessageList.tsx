@@ -1,4 +1,4 @@
-import type { Message } from '@keyday/shared'
+import { describeRequest, type Message } from '@keyday/shared'
 import { type ReactNode, useEffect, useRef } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { useActiveSession } from '../../shell'
@@ -10,14 +10,17 @@ import { TypingDots } from './TypingDots'
 import type { Assistant } from './use-assistant'
 
 function RunStatus({
+  record,
   assistant,
   onRetry,
-}: { assistant: Assistant } & Pick<MessageHandlers, 'onRetry'>): ReactNode {
+}: Pick<MessageListProps, 'record' | 'assistant' | 'onRetry'>): ReactNode {
   const { user } = useActiveSession()
-  const { unsentRequestText, isTyping, localFailure } = assistant
+  const { unsentRequest, isTyping, localFailure } = assistant
   return (
     <>
-      {unsentRequestText !== null && <UserMessage userId={user.id} body={unsentRequestText} />}
+      {unsentRequest && (
+        <UserMessage userId={user.id} body={describeRequest(unsentRequest, record)} />
+      )}
       {isTyping && (
         <MessageFrame userId={null}>
           <TypingDots />
@@ -51,21 +54,28 @@ export function MessageList({
   onLoadOlder,
   ...handlers
 }: MessageListProps): ReactNode {
+  const { user } = useActiveSession()
   const listRef = useRef<FlatList<Message>>(null)
-  const alignedIdRef = useRef<string>(null)
+  const listHeightRef = useRef(Infinity)
+  const scrollOffsetRef = useRef(0)
+  const newestRef = useRef({ id: '', height: 0 })
 
-  const isSending = assistant.unsentRequestText !== null
+  const isSending = assistant.unsentRequest !== null
   useEffect(() => {
     if (isSending) listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [isSending])
 
   /** A reply can be taller than the screen, and its first lines matter most. */
-  function showStartOfNewest({ id }: Message): void {
-    if (alignedIdRef.current === id) return
-    alignedIdRef.current = id
-    requestAnimationFrame(() =>
-      listRef.current?.scrollToIndex({ index: 0, viewPosition: 1, animated: false }),
-    )
+  function showStartOfNewest({ id, userId }: Message, height: number): void {
+    const previous = newestRef.current
+    newestRef.current = { id, height }
+    const isReadingOlder = scrollOffsetRef.current > previous.height
+    if (previous.id === id || (isReadingOlder && userId !== user.id)) return
+    // On the first render, the list may report its height after the message does.
+    requestAnimationFrame(() => {
+      const offset = Math.max(0, height - listHeightRef.current)
+      listRef.current?.scrollToOffset({ offset, animated: false })
+    })
   }
 
   return (
@@ -75,11 +85,19 @@ export function MessageList({
       data={assistant.messages}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <View onLayout={index === 0 ? () => showStartOfNewest(item) : undefined}>
+        <View
+          onLayout={
+            index === 0
+              ? ({ nativeEvent }) => showStartOfNewest(item, nativeEvent.layout.height)
+              : undefined
+          }
+        >
           <MessageItem {...handlers} record={record} message={item} isNewest={index === 0} />
         </View>
       )}
-      ListHeaderComponent={<RunStatus assistant={assistant} onRetry={handlers.onRetry} />}
+      ListHeaderComponent={
+        <RunStatus record={record} assistant={assistant} onRetry={handlers.onRetry} />
+      }
       ListFooterComponent={
         onLoadOlder && (
           <Button
@@ -90,9 +108,14 @@ export function MessageList({
           />
         )
       }
+      onLayout={({ nativeEvent }) => {
+        listHeightRef.current = nativeEvent.layout.height
+      }}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y
+      }}
       onEndReached={onLoadOlder}
       onEndReachedThreshold={0.5}
-      onScrollToIndexFailed={() => listRef.current?.scrollToOffset({ offset: 0 })}
       windowSize={7}
       tabIndex={0}
       keyboardDismissMode="interactive"

@@ -1,6 +1,8 @@
-import { formatTimeOrDate, getStreet, joinDetails, type Thread } from '@keyday/shared'
+import { formatTimeOrDate, getStreet, type Thread } from '@keyday/shared'
 import type { ReactNode } from 'react'
-import { DetailText, HStack, IconTile, Pill, Row, UnreadBadge, useToday } from '../../ui'
+import { StyleSheet } from 'react-native'
+import { DetailText, HStack, IconTile, Pill, Row, UnreadBadge, useToday, VStack } from '../../ui'
+import { describeLastMessage } from './describe-thread'
 import { useUnreadCount } from './use-unread'
 
 interface ThreadRowProps {
@@ -21,10 +23,7 @@ export function ThreadRow({
   return (
     <Row
       title={thread.title}
-      detail={joinDetails(
-        showsAddress && getStreet(thread.closingAddress),
-        formatTimeOrDate(thread.lastMessageAt, today),
-      )}
+      detail={showsAddress && getStreet(thread.closingAddress)}
       leading={
         <IconTile
           name="assistant"
@@ -32,17 +31,22 @@ export function ThreadRow({
         />
       }
       trailing={
-        <HStack gap={6}>
-          {thread.hasPendingDraft && <Pill label="Draft" tone="accent" />}
-          <UnreadBadge count={unreadCount} />
-        </HStack>
+        <VStack gap={4} style={styles.status}>
+          <DetailText variant="pill">{formatTimeOrDate(thread.lastMessageAt, today)}</DetailText>
+          <HStack gap={6}>
+            {thread.hasPendingDraft && <Pill label="Draft" tone="accent" />}
+            <UnreadBadge count={unreadCount} />
+          </HStack>
+        </VStack>
       }
       isHighlighted={isSelected}
       onPress={onPress}
     >
       <DetailText color={unreadCount > 0 ? 'text' : 'secondary'} numberOfLines={1}>
-        {thread.lastMessagePreview || 'No messages yet'}
+        {describeLastMessage(thread)}
       </DetailText>
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-end' } })

@@ -1,10 +1,7 @@
 import {
-  ASSISTANT_TIMEOUT_MESSAGE,
   type AssistantRequest,
   createThreadTitle,
-  describeRequest,
   getErrorMessage,
-  getRequestMessageId,
   getThreadPath,
   type Message,
 } from '@keyday/shared'
@@ -14,23 +11,10 @@ import { createThread } from '../../data/create-records'
 import { createId } from '../../data/writer'
 import { useCallServer, useWriter } from '../../shell'
 import type { ClosingRecord } from '../closings/use-closing-record'
+import { type Attempt, getRunState, type RunState } from './run-state'
 import { useRunExpiry } from './use-run-expiry'
 
-interface Attempt {
-  runId: string
-  request: AssistantRequest
-  isPending: boolean
-  error: string | null
-}
-
-export interface Assistant {
-  /** The thread's messages, without a stored error that is being retried. */
-  messages: Message[]
-  /** The user's request, until the server has stored it. */
-  unsentRequestText: string | null
-  isTyping: boolean
-  /** A failure that has no stored error message. */
-  localFailure: { runId: string; request: AssistantRequest; message: string } | null
+export interface Assistant extends RunState {
   /** Resolves to whether the server accepted the request. Pass `runId` to retry that run. */
   sendRequest: (request: AssistantRequest, runId?: string) => Promise<boolean>
   addNote: (messageId: string, body: string) => Promise<void>
@@ -44,10 +28,19 @@ export function useAssistant(
   const writer = useWriter()
   const callServer = useCallServer()
   const [attempt, setAttempt] = useState<Attempt | null>(null)
-  const isSendingRef = useRef(false)
+  const pendingRunIdRef = useRef<string>(null)
   const closingId = record.closing.id
   const thread = record.threads.find(({ id }) => id === threadId)
   const isRunExpired = useRunExpiry(thread)
+  const runState = getRunState({
+    storedMessages,
+    storedRun: thread?.run ?? null,
+    isRunExpired,
+    attempt,
+  })
+  const hasOutcome = (runId: string): boolean => runState.messages.some(({ id }) => id === runId)
+  // A finished attempt would look unanswered again once its outcome leaves the loaded page.
+  if (attempt && !attempt.isPending && hasOutcome(attempt.runId)) setAttempt(null)
 
   async function ensureThread(firstRequest: AssistantRequest): Promise<void> {
     if (!thread)
@@ -58,22 +51,28 @@ export function useAssistant(
     request: AssistantRequest,
     runId = createId(writer),
   ): Promise<boolean> {
-    if (isSendingRef.current) return false
-    isSendingRef.current = true
+    // Two presses can arrive before React renders. An outcome can arrive before its call returns.
+    if (pendingRunIdRef.current !== null && !hasOutcome(pendingRunIdRef.current)) return false
+    pendingRunIdRef.current = runId
     setAttempt({ runId, request, isPending: true, error: null })
+
+    function finishAttempt(result: Attempt | null): void {
+      if (pendingRunIdRef.current !== runId) return
+      pendingRunIdRef.current = null
+      setAttempt(result)
+    }
+
     try {
       await ensureThread(request)
       const output = await callServer('assistantReply', { closingId, threadId, runId, request })
-      setAttempt(
+      finishAttempt(
         output.messageId === runId ? { runId, request, isPending: false, error: null } : null,
       )
       if (output.threadId !== threadId) router.push(getThreadPath(closingId, output.threadId))
       return true
     } catch (error) {
-      setAttempt({ runId, request, isPending: false, error: getErrorMessage(error) })
+      finishAttempt({ runId, request, isPending: false, error: getErrorMessage(error) })
       return false
-    } finally {
-      isSendingRef.current = false
     }
   }
 
@@ -82,27 +81,5 @@ export function useAssistant(
     await callServer('addNote', { closingId, threadId, messageId, body })
   }
 
-  const messages = storedMessages.filter(
-    ({ id, kind }) => !(kind === 'error' && attempt?.isPending && attempt.runId === id),
-  )
-  const hasMessage = (messageId: string): boolean => messages.some(({ id }) => id === messageId)
-  const openAttempt = attempt && !hasMessage(attempt.runId) ? attempt : null
-  const run = thread?.run && !hasMessage(thread.run.id) ? thread.run : null
-  const isTyping = openAttempt?.error === null || (run !== null && !isRunExpired)
-
-  let localFailure: Assistant['localFailure'] = null
-  if (!isTyping && openAttempt?.error) localFailure = { ...openAttempt, message: openAttempt.error }
-  else if (!isTyping && run)
-    localFailure = { runId: run.id, request: run.request, message: ASSISTANT_TIMEOUT_MESSAGE }
-
-  const isRequestUnsent =
-    openAttempt !== null && !hasMessage(getRequestMessageId(openAttempt.runId))
-  return {
-    messages,
-    unsentRequestText: isRequestUnsent ? describeRequest(openAttempt.request, record) : null,
-    isTyping,
-    localFailure,
-    sendRequest,
-    addNote,
-  }
+  return { ...runState, sendRequest, addNote }
 }

@@ -11,11 +11,10 @@ interface ComposerValue {
 }
 
 export interface ComposerState extends ComposerValue {
+  isSaving: boolean
   error: string | null
   changeValue: (changes: Partial<ComposerValue>) => void
   submitText: () => Promise<void>
-  /** Drops the stored copy of a request's text, once the server has accepted the request. */
-  confirmSent: () => void
 }
 
 const EMPTY_VALUE: ComposerValue = { text: '', isNote: false }
@@ -31,9 +30,10 @@ export function useComposer(
   const submission = useAsyncAction()
   const viewName = `unsent:${closingId}:${routeThreadId}`
   const [value, setValue] = useState<ComposerValue | null>(null)
-  const [unconfirmedText, setUnconfirmedText] = useState('')
   const [failedNote, setFailedNote] = useState<{ id: string; body: string } | null>(null)
   const { text, isNote } = value ?? EMPTY_VALUE
+  const { unsentRequest } = assistant
+  const unconfirmedText = unsentRequest?.type === 'text' ? unsentRequest.text : ''
 
   useEffect(() => {
     void cache
@@ -50,7 +50,11 @@ export function useComposer(
       })
   }, [cache, closingId, unconfirmedText, value, viewName])
 
-  const confirmSent = (): void => setUnconfirmedText('')
+  /** The effect cannot clear the entry if the screen has closed or a new thread has got its ID. */
+  async function clearStoredText(sentText: string): Promise<void> {
+    const entry = await cache.readView<ComposerValue>(viewName)
+    if (entry?.value.text === sentText) cache.writeView(viewName, EMPTY_VALUE)
+  }
 
   async function saveNote(body: string): Promise<void> {
     // Reusing the ID makes a retry of the same note idempotent.
@@ -58,29 +62,28 @@ export function useComposer(
     setFailedNote(note)
     await assistant.addNote(note.id, body)
     setFailedNote(null)
+    setValue((current) => (current?.text === text ? EMPTY_VALUE : current))
+    await clearStoredText(text)
+  }
+
+  async function sendQuestion(body: string): Promise<void> {
     setValue(EMPTY_VALUE)
+    if (await assistant.sendRequest({ type: 'text', text: body })) await clearStoredText(body)
   }
 
   async function submitText(): Promise<void> {
     const body = parseInput(messageBodySchema, text)
-    if (isNote) {
-      await saveNote(body)
-    } else {
-      setValue(EMPTY_VALUE)
-      setUnconfirmedText(body)
-      if (!(await assistant.sendRequest({ type: 'text', text: body }))) return
-      confirmSent()
-    }
-    // The effect cannot clear this entry if the screen has closed or a new thread has got its ID.
-    cache.writeView(viewName, EMPTY_VALUE)
+    if (isNote) await saveNote(body)
+    // Not awaited, so that a note can be saved while the assistant works.
+    else void sendQuestion(body)
   }
 
   return {
     text,
     isNote,
+    isSaving: submission.isPending,
     error: submission.error,
     changeValue: (changes) => setValue({ text, isNote, ...changes }),
     submitText: () => submission.run(submitText),
-    confirmSent,
   }
 }
