@@ -1,5 +1,5 @@
 import { formatDate, toCalendarDate } from '@keyday/shared'
-import DateTimePicker from '@react-native-community/datetimepicker'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { parseISO } from 'date-fns/parseISO'
 import { type ReactNode, useState } from 'react'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
@@ -24,10 +24,16 @@ export function DateField({
   const colors = useColors()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const text = value ? formatDate(value, today) : 'Not set'
+  const pickerProps = {
+    value: parseISO(value ?? today),
+    onValueChange: (_event: unknown, date: Date) => onChange(toCalendarDate(date)),
+  }
 
   function togglePicker(): void {
     Keyboard.dismiss()
-    setIsPickerOpen(!isPickerOpen)
+    // On Android, every render of the picker component resets the day selected in its dialog.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerProps)
+    else setIsPickerOpen(!isPickerOpen)
   }
 
   function selectDate(date: string | null): void {
@@ -57,21 +63,9 @@ export function DateField({
         )}
         {!readOnly && trailing}
       </FieldBox>
-      {isPickerOpen && Platform.OS === 'android' && (
-        <DateTimePicker
-          value={parseISO(value ?? today)}
-          onValueChange={(_event, date) => selectDate(toCalendarDate(date))}
-          onDismiss={togglePicker}
-        />
-      )}
-      {isPickerOpen && Platform.OS === 'ios' && (
+      {isPickerOpen && (
         <>
-          <DateTimePicker
-            display="inline"
-            accentColor={colors.accent}
-            value={parseISO(value ?? today)}
-            onValueChange={(_event, date) => onChange(toCalendarDate(date))}
-          />
+          <DateTimePicker {...pickerProps} display="inline" accentColor={colors.accent} />
           {/* The inline picker fires no event for the day that it preselects. */}
           <Button
             variant="tinted"
