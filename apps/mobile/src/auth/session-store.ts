@@ -3,7 +3,12 @@ import { onAuthStateChanged } from 'firebase/auth'
 import type { Backend } from '../data/backend'
 import type { ConnectionStore } from '../data/connection-store'
 import { QueryStore } from '../data/query-store'
-import { clearCache, readCacheEntry, writeCacheEntry } from '../storage/device-cache'
+import {
+  clearCache,
+  readCacheEntry,
+  removeOutdatedCacheEntries,
+  writeCacheEntry,
+} from '../storage/device-cache'
 import { Store } from '../storage/store'
 import { ViewCache } from '../storage/view-cache'
 
@@ -42,6 +47,7 @@ export class SessionStore extends Store<Session> {
       this.endSession(authUser ? 'loading' : 'signedOut')
       this.watchUser(authUser?.uid ?? null)
     })
+    await removeOutdatedCacheEntries()
   }
 
   private watchUser(userId: string | null): void {
@@ -57,7 +63,11 @@ export class SessionStore extends Store<Session> {
 
   private activateSession(user: User): void {
     const session = this.getState()
-    if (session.status === 'active') return this.setState({ ...session, user })
+    if (session.status === 'active') {
+      // A role change can remove access, but the server does not recheck an idle listener.
+      if (user.role !== session.user.role) void session.queries.restartAll()
+      return this.setState({ ...session, user })
+    }
     this.setState({
       status: 'active',
       user,

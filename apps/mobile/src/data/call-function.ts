@@ -9,6 +9,7 @@ import {
   LIMITS,
   parseInput,
 } from '@keyday/shared'
+import { type AuthError, getAuth } from 'firebase/auth'
 import { type Functions, type FunctionsError, httpsCallable } from 'firebase/functions'
 
 function toKeydayError(name: CallableName, error: FunctionsError): KeydayError {
@@ -19,6 +20,16 @@ function toKeydayError(name: CallableName, error: FunctionsError): KeydayError {
     return new KeydayError('unavailable', ASSISTANT_TIMEOUT_MESSAGE)
   }
   return new KeydayError('unavailable', "Can't reach Keyday. Check your connection and try again.")
+}
+
+/** The Functions SDK ignores a failed token refresh and sends the call without a token. */
+async function signOutIfExpired({ app }: Functions): Promise<void> {
+  const auth = getAuth(app)
+  try {
+    await auth.currentUser?.getIdToken(true)
+  } catch (error) {
+    if ((error as AuthError).code !== 'auth/network-request-failed') await auth.signOut()
+  }
 }
 
 /** Validates `input` before sending it. Every rejection is a `KeydayError`. */
@@ -34,6 +45,8 @@ export async function callFunction<Name extends CallableName>(
   try {
     return (await callable(parsedInput)).data
   } catch (error) {
-    throw toKeydayError(name, error as FunctionsError)
+    const functionsError = error as FunctionsError
+    if (functionsError.code === 'functions/unauthenticated') await signOutIfExpired(functions)
+    throw toKeydayError(name, functionsError)
   }
 }

@@ -1,6 +1,7 @@
 import { decodeRecord, type Instant, type User } from '@keyday/shared'
 import NetInfo from '@react-native-community/netinfo'
 import { disableNetwork, doc, enableNetwork, type Firestore, onSnapshot } from 'firebase/firestore'
+import { AppState } from 'react-native'
 import { Store } from '../storage/store'
 
 /**
@@ -8,6 +9,7 @@ import { Store } from '../storage/store'
  * on the user's document has the final say, because NetInfo can be wrong in both directions.
  */
 export class ConnectionStore extends Store<{ offlineSince: Instant | null }> {
+  private hasNetwork = true
   private restartFailedListener: (() => void) | null = null
 
   constructor(private readonly firestore: Firestore) {
@@ -18,8 +20,13 @@ export class ConnectionStore extends Store<{ offlineSince: Instant | null }> {
     // By default NetInfo probes a third-party URL.
     NetInfo.configure({ reachabilityShouldRun: () => false })
     NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) this.setOffline(true)
-      if (this.getState().offlineSince !== null) void this.reconnect()
+      this.hasNetwork = isConnected !== false
+      if (!this.hasNetwork) this.setOffline(true)
+      this.reconnectIfOffline()
+    })
+    // A suspended app loses its connection without any NetInfo event.
+    AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') this.reconnectIfOffline()
     })
   }
 
@@ -51,11 +58,17 @@ export class ConnectionStore extends Store<{ offlineSince: Instant | null }> {
         },
       )
     }
+    // While nobody was signed in, no listener could report that the connection had returned.
+    this.setOffline(!this.hasNetwork)
     startListening()
     return () => {
       this.restartFailedListener = null
       stopListening()
     }
+  }
+
+  private reconnectIfOffline(): void {
+    if (this.getState().offlineSince !== null) void this.reconnect()
   }
 
   private setOffline(isOffline: boolean): void {

@@ -57,13 +57,14 @@ export class LiveQuery extends Store<QueryState<object>> {
   /** Shows `patch` at once. Returns a function to call with the outcome of the server's write. */
   applyPatch(patch: RecordPatch): (wasAccepted: boolean) => void {
     const row = this.rows?.find(({ path }) => path === patch.path)
-    if (!row) return () => {}
+    // A query that is still loading may turn out to hold the record.
+    if (this.rows && !row) return () => {}
     this.pendingPatches.push(patch)
     this.publishState()
 
     return (wasAccepted) => {
       // The response can precede the snapshot. Once a snapshot replaces `row`, this has no effect.
-      if (wasAccepted) row.record = patch.applyTo(row.record)
+      if (wasAccepted && row) row.record = patch.applyTo(row.record)
       this.pendingPatches = this.pendingPatches.filter((other) => other !== patch)
       this.publishState()
     }

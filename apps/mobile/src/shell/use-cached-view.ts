@@ -1,7 +1,7 @@
 import type { Instant } from '@keyday/shared'
-import { useEffect, useState } from 'react'
+import { useEffect, useMemo, useSyncExternalStore } from 'react'
 import type { QueryError } from '../data/live-query'
-import type { CacheEntry } from '../storage/device-cache'
+import { CachedView } from '../storage/cached-view'
 import { useActiveSession } from './services'
 
 export interface ViewState<Data> {
@@ -22,21 +22,15 @@ export function useCachedView<Data extends object>(
   error: QueryError | null,
 ): ViewState<Data> {
   const { cache } = useActiveSession()
-  const [cached, setCached] = useState<{ viewName: string; entry: CacheEntry<Data> | null } | null>(
-    null,
-  )
+  const view = useMemo(() => new CachedView<Data>(cache, viewName), [cache, viewName])
+  // The snapshot is constant while `liveData` is set, so saving it causes no second render.
+  const entry = useSyncExternalStore(view.subscribe, () => (liveData ? null : view.getState()))
 
   useEffect(() => {
-    if (liveData) return cache.writeView(viewName, liveData)
-    let isCurrent = true
-    void cache.readView<Data>(viewName).then((entry) => isCurrent && setCached({ viewName, entry }))
-    return () => {
-      isCurrent = false
-      setCached(null)
-    }
-  }, [cache, viewName, liveData])
+    if (liveData) view.saveValue(liveData)
+    else void view.loadValue()
+  }, [view, liveData])
 
-  const entry = cached?.viewName === viewName ? cached.entry : null
   if (liveData || !entry || error === 'denied') return { data: liveData, error }
   return { data: entry.value, savedAt: entry.savedAt, error }
 }

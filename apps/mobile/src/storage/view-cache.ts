@@ -1,5 +1,6 @@
 import {
   type CacheEntry,
+  listCacheNameSuffixes,
   readCacheEntry,
   removeCacheEntriesContaining,
   removeCacheEntry,
@@ -38,20 +39,23 @@ export class ViewCache {
 
   /** Returns the IDs of the cached closings, most recently written first. */
   async listClosingIds(): Promise<string[]> {
-    const closingIds = (await readCacheEntry<string[]>(this.getEntryName(CLOSING_INDEX_NAME)))
-      ?.value
-    return Array.isArray(closingIds) ? closingIds : []
+    const storedIds = await listCacheNameSuffixes(this.getEntryName(CLOSING_VIEW_PREFIX))
+    const index = await readCacheEntry<string[]>(this.getEntryName(CLOSING_INDEX_NAME))
+    // The index gives only the order, so a lost index cannot hide a closing from removal.
+    const indexedIds = index?.value.filter((id) => storedIds.includes(id)) ?? []
+    return [...new Set([...indexedIds, ...storedIds])]
   }
 
-  /** Removes the closing's own view and every other view that includes the closing. */
+  /** Removes every view that holds the closing or a record with its `closingId`. */
   async removeClosing(closingId: string): Promise<void> {
+    const idJson = JSON.stringify(closingId)
     await this.flushWrites()
     await this.enqueueOperation(async () => {
-      await this.writeEntry(
-        CLOSING_INDEX_NAME,
-        (await this.listClosingIds()).filter((id) => id !== closingId),
-      )
-      await removeCacheEntriesContaining(JSON.stringify(closingId))
+      await this.evictClosing(closingId)
+      await removeCacheEntriesContaining(this.getEntryName(''), [
+        `"id":${idJson}`,
+        `"closingId":${idJson}`,
+      ])
     })
   }
 
@@ -73,26 +77,27 @@ export class ViewCache {
     return this.isClosed || writeCacheEntry(this.getEntryName(viewName), value)
   }
 
-  private async retainClosings(closingIds: string[], retainedCount: number): Promise<void> {
-    for (const closingId of closingIds.slice(retainedCount)) {
-      await removeCacheEntry(this.getEntryName(getClosingViewName(closingId)))
-    }
-    await this.writeEntry(CLOSING_INDEX_NAME, closingIds.slice(0, retainedCount))
+  private evictClosing(closingId: string): Promise<void> {
+    return removeCacheEntry(this.getEntryName(getClosingViewName(closingId)))
   }
 
+  private async markClosingRecent(closingId: string): Promise<void> {
+    const closingIds = [...new Set([closingId, ...(await this.listClosingIds())])]
+    for (const id of closingIds.slice(MAX_CACHED_CLOSINGS)) await this.evictClosing(id)
+    await this.writeEntry(CLOSING_INDEX_NAME, closingIds.slice(0, MAX_CACHED_CLOSINGS))
+  }
+
+  /** If storage is full, evicts closings, oldest first, until `value` fits. */
   private async storeView(viewName: string, value: object): Promise<void> {
     if (viewName.startsWith(CLOSING_VIEW_PREFIX)) {
-      const closingIds = new Set([
-        viewName.slice(CLOSING_VIEW_PREFIX.length),
-        ...(await this.listClosingIds()),
-      ])
-      await this.retainClosings([...closingIds], MAX_CACHED_CLOSINGS)
+      await this.markClosingRecent(viewName.slice(CLOSING_VIEW_PREFIX.length))
     }
     if (await this.writeEntry(viewName, value)) return
 
-    const closingIds = await this.listClosingIds()
-    await this.retainClosings(closingIds, Math.ceil(closingIds.length / 2))
-    await this.writeEntry(viewName, value)
+    for (const closingId of (await this.listClosingIds()).reverse()) {
+      await this.evictClosing(closingId)
+      if (await this.writeEntry(viewName, value)) return
+    }
   }
 
   private flushWrites(): Promise<void> {

@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   calendarDateSchema,
   describeAnchor,
+  formatDate,
   getStreet,
   hasFields,
   pickChangedFields,
@@ -12,7 +13,7 @@ import {
 import { type ReactNode, useState } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { createChildPatch } from '../../data/patches'
-import { useCallServer, useInlineAction } from '../../shell'
+import { useCallServer, useUndoableAction } from '../../shell'
 import {
   Button,
   FormChoiceField,
@@ -27,6 +28,7 @@ import {
 import { RecordLoaderSheet } from '../closings/RecordLoaderSheet'
 import type { RecordSheetProps } from '../closings/use-closing-record'
 import { useAssigneeOptions } from '../tasks/use-assignee-options'
+import { getInverseChanges } from './inverse-changes'
 
 const formSchema = taskFieldsSchema
   .pick({ assigneeId: true })
@@ -46,7 +48,7 @@ function RescheduleForm({
   const today = useToday()
   const now = useNow()
   const callServer = useCallServer()
-  const runInline = useInlineAction()
+  const runUndoable = useUndoableAction()
   const [initialValues] = useState({
     assigneeId: task.assigneeId,
     rescheduleTo: task.dueDate ?? today,
@@ -57,11 +59,17 @@ function RescheduleForm({
   const saveTask = form.handleSubmit((values) => {
     const changes = pickChangedFields(initialValues, values)
     const patch = createChildPatch('tasks', task, planTaskUpdate(task, changes, closing, now))
-    if (hasFields(changes))
-      runInline(() =>
-        callServer('updateTask', { closingId: closing.id, taskId: task.id, changes }, patch),
-      )
+    const taskIds = { closingId: closing.id, taskId: task.id }
     onClose()
+    if (!hasFields(changes)) return
+    runUndoable({
+      message: changes.rescheduleTo
+        ? `Moved to ${formatDate(changes.rescheduleTo, today)}: ${task.title}`
+        : `Reassigned: ${task.title}`,
+      apply: () => callServer('updateTask', { ...taskIds, changes }, patch),
+      undo: () =>
+        callServer('updateTask', { ...taskIds, changes: getInverseChanges(task, changes) }),
+    })
   })
 
   return (

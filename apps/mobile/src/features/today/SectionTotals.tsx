@@ -2,7 +2,8 @@ import type { ReactNode } from 'react'
 import { createThemedStyles } from '../../theme/theme'
 import { RADIUS } from '../../theme/tokens'
 import { HStack, Text, Touchable } from '../../ui'
-import { SECTION_NAMES, type SectionItems, type SectionName, SECTIONS } from './today-sections'
+import type { SectionItems } from './today-data'
+import { SECTION_NAMES, type SectionName, SECTIONS } from './today-sections'
 
 /** Keeps all three sections on the first screen when critical deadlines alone would fill it. */
 export function SectionTotals({

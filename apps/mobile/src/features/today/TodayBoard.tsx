@@ -1,4 +1,4 @@
-import { filterOwnDeadlines, formatDate, joinDetails } from '@keyday/shared'
+import { filterOwnDeadlines, formatDate } from '@keyday/shared'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -8,23 +8,25 @@ import { GUTTER, WIDE_MIN_WIDTH } from '../../theme/tokens'
 import { Button, type CardListSection, layoutStyles, useToday } from '../../ui'
 import { DayStrip, listWindowDays } from './DayStrip'
 import { SectionTotals } from './SectionTotals'
+import type { SectionItems, TodayData, TodayItem } from './today-data'
 import {
   collapseSections,
+  countItems,
   filterByDay,
   SECTION_NAMES,
-  type SectionItems,
   type SectionName,
   SECTIONS,
-  type TodayItem,
+  selectColumnDeadlines,
 } from './today-sections'
 import { TodayList } from './TodayList'
 import type { TodayScope } from './use-today-scope'
-import type { TodayData } from './use-today-view'
 
 const THREE_COLUMN_MIN_WIDTH = 1240
 /** Header, day strip, three section headers and the tab bar. */
 const FIXED_HEIGHT = 320
 const AVERAGE_ROW_HEIGHT = 72
+/** A column has no tab bar below it and only one section header. */
+const COLUMN_EXTRA_ROWS = 3
 
 /** Returns how many rows fit on the first screen. */
 function useRowBudget(): number {
@@ -62,7 +64,7 @@ export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope
     const { title, emptyText } = SECTIONS[name]
     const count = items[name].length
     return {
-      title: joinDetails(title, name === 'deadlines' && day && formatDate(day, today)),
+      title: name === 'deadlines' && day ? `${formatDate(day, today)} deadlines` : title,
       emptyText,
       count,
       items: shownItems[name],
@@ -79,12 +81,12 @@ export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope
 
   if (width < WIDE_MIN_WIDTH) {
     const shownItems = collapseSections(items, rowBudget, today)
-    const isOverBudget =
-      SECTION_NAMES.reduce((total, name) => total + shownItems[name].length, 0) > rowBudget
+    // With one excess row, the last section's header is still on the first screen.
+    const isOverBudget = countItems(shownItems) > rowBudget + 1
     return (
       <TodayList
         sections={SECTION_NAMES.map((name) => buildSection(name, shownItems))}
-        streetsByClosingId={data.streetsByClosingId}
+        closings={data.closings}
         header={
           <View>
             {dayStrip}
@@ -95,24 +97,28 @@ export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope
     )
   }
 
+  const columnItems = {
+    ...items,
+    deadlines: selectColumnDeadlines(items.deadlines, rowBudget + COLUMN_EXTRA_ROWS, today),
+  }
   const sharedColumnItems = collapseSections({ ...items, deadlines: [] }, rowBudget + 1, today)
   const columns =
     width < THREE_COLUMN_MIN_WIDTH
       ? [
-          [buildSection('deadlines', items)],
+          [buildSection('deadlines', columnItems)],
           [
             buildSection('documents', sharedColumnItems),
             buildSection('replies', sharedColumnItems),
           ],
         ]
-      : SECTION_NAMES.map((name) => [buildSection(name, items)])
+      : SECTION_NAMES.map((name) => [buildSection(name, columnItems)])
   return (
     <>
       <View style={[layoutStyles.content, layoutStyles.fullWidth]}>{dayStrip}</View>
       <View style={styles.columns}>
         {columns.map((sections, index) => (
           <View key={index} style={[styles.column, index === 2 && styles.narrowColumn]}>
-            <TodayList sections={sections} streetsByClosingId={data.streetsByClosingId} />
+            <TodayList sections={sections} closings={data.closings} />
           </View>
         ))}
       </View>
@@ -123,5 +129,5 @@ export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', paddingHorizontal: GUTTER / 2 },
   column: { flex: 4, marginHorizontal: -GUTTER / 2 },
-  narrowColumn: { flex: 3 },
+  narrowColumn: { flex: 3.3 },
 })

@@ -6,19 +6,21 @@ import { CardList, type CardListSection } from '../../ui'
 import { ChaseSheet } from '../chase/ChaseSheet'
 import { UploadSheet } from '../uploads/UploadSheet'
 import { RescheduleSheet } from './RescheduleSheet'
-import { getItemKey, type TodayItem } from './today-sections'
+import type { TodayData, TodayItem } from './today-data'
+import { getItemKey } from './today-sections'
 import { TodayRow, type TodaySheet } from './TodayRow'
 
 interface TodayListProps {
   sections: CardListSection<TodayItem>[]
-  streetsByClosingId: Record<string, string>
+  closings: TodayData['closings']
   header?: ReactElement
 }
 
-export function TodayList({ sections, streetsByClosingId, header }: TodayListProps): ReactNode {
+export function TodayList({ sections, closings, header }: TodayListProps): ReactNode {
   const colors = useColors()
   const { reload, isReloading } = useReload()
   const [sheet, setSheet] = useState<TodaySheet | null>(null)
+  const streetsByClosingId = new Map(closings.map(({ id, street }) => [id, street]))
   const closeSheet = (): void => setSheet(null)
   return (
     <>
@@ -28,7 +30,7 @@ export function TodayList({ sections, streetsByClosingId, header }: TodayListPro
         renderItem={(item) => (
           <TodayRow
             item={item}
-            street={streetsByClosingId[item.closingId] ?? ''}
+            street={streetsByClosingId.get(item.closingId) ?? ''}
             onOpenSheet={setSheet}
           />
         )}

@@ -1,16 +1,10 @@
 import {
-  type AwaitingReply,
   canEditKeyDate,
-  formatCount,
   formatCountdown,
-  formatTimeOrDate,
   getSegmentPath,
   getThreadPath,
   isOverdue,
-  joinDetails,
   type KeyDateDeadline,
-  type OutstandingDocument,
-  PARTY_ROLE_LABELS,
   type TaskDeadline,
 } from '@keyday/shared'
 import { router } from 'expo-router'
@@ -36,11 +30,11 @@ import { CountdownPill } from '../timeline/due-labels'
 import { useMarkDateMet } from '../timeline/use-mark-date-met'
 import { UploadRow } from '../uploads/UploadRow'
 import { useDocumentUpload } from '../uploads/uploads-context'
-import type { TodayItem } from './today-sections'
+import { describeDocument, describeKeyDate, describeReply, describeTask } from './row-details'
+import type { DocumentItem, ReplyItem, TodayItem } from './today-data'
 
 export type TodaySheet =
-  | { kind: 'reschedule'; target: TaskDeadline }
-  | { kind: 'chase' | 'upload'; target: OutstandingDocument }
+  { kind: 'reschedule'; target: TaskDeadline } | { kind: 'chase' | 'upload'; target: DocumentItem }
 
 interface RowProps<Item> {
   item: Item
@@ -59,10 +53,7 @@ function KeyDateRow({ item, street }: RowProps<KeyDateDeadline>): ReactNode {
     <Row
       title={item.title}
       titleColor={isOverdue(item.date, useToday()) ? 'late' : 'text'}
-      detail={joinDetails(
-        street,
-        item.openItemCount > 0 ? `${formatCount(item.openItemCount, 'item')} open` : 'Nothing open',
-      )}
+      detail={describeKeyDate(item, street)}
       leading={!canMark && <IconTile name="flag" />}
       leadingControl={
         canMark && (
@@ -90,11 +81,7 @@ function DueTaskRow({ item, street, onOpenSheet }: RowProps<TaskDeadline>): Reac
     <Row
       title={item.title}
       titleColor={isOverdue(item.date, today) ? 'late' : 'text'}
-      detail={joinDetails(
-        street,
-        item.assigneeId ? getUserLabel(item.assigneeId) : 'Unassigned',
-        item.contractDeadline && 'Contract deadline',
-      )}
+      detail={describeTask(item, street, getUserLabel)}
       leadingControl={
         <Checkbox
           label={`${item.title}, ${street}`}
@@ -118,7 +105,7 @@ function DueTaskRow({ item, street, onOpenSheet }: RowProps<TaskDeadline>): Reac
   )
 }
 
-function OutstandingRow({ item, street, onOpenSheet }: RowProps<OutstandingDocument>): ReactNode {
+function OutstandingRow({ item, street, onOpenSheet }: RowProps<DocumentItem>): ReactNode {
   const today = useToday()
   const isOffline = useIsOffline()
   const upload = useDocumentUpload(item)
@@ -126,21 +113,13 @@ function OutstandingRow({ item, street, onOpenSheet }: RowProps<OutstandingDocum
   return (
     <Row
       title={item.name}
-      detail={
-        <RequestDetail
-          text={joinDetails(
-            street,
-            item.requestedFromRole && PARTY_ROLE_LABELS[item.requestedFromRole],
-          )}
-          dueDate={item.dueDate}
-        />
-      }
+      detail={<RequestDetail text={describeDocument(item, street, today)} dueDate={item.dueDate} />}
       leadingControl={
         <Touchable
           aria-label={`Upload: ${item.name}`}
           disabled={isOffline}
           onPress={() => onOpenSheet({ kind: 'upload', target: item })}
-          style={styles.control}
+          style={[styles.control, isOffline && styles.disabled]}
         >
           <IconTile name="upload" tone={isOverdue(item.dueDate, today) ? 'late' : 'neutral'} />
         </Touchable>
@@ -153,11 +132,11 @@ function OutstandingRow({ item, street, onOpenSheet }: RowProps<OutstandingDocum
   )
 }
 
-function ReplyRow({ item, street }: RowProps<AwaitingReply>): ReactNode {
+function ReplyRow({ item, street }: RowProps<ReplyItem>): ReactNode {
   return (
     <Row
       title={item.title}
-      detail={joinDetails(street, formatTimeOrDate(item.lastMessageAt, useToday()))}
+      detail={describeReply(item, street, useToday())}
       leading={<IconTile name="assistant" tone="accent" />}
       trailing={
         item.hasPendingDraft ? (
@@ -172,13 +151,16 @@ function ReplyRow({ item, street }: RowProps<AwaitingReply>): ReactNode {
 }
 
 export function TodayRow({ item, ...props }: RowProps<TodayItem>): ReactNode {
-  if ('unreadCount' in item) return <ReplyRow {...props} item={item} />
-  if ('lastChasedAt' in item) return <OutstandingRow {...props} item={item} />
-  return item.kind === 'task' ? (
-    <DueTaskRow {...props} item={item} />
-  ) : (
-    <KeyDateRow {...props} item={item} />
-  )
+  switch (item.kind) {
+    case 'keyDate':
+      return <KeyDateRow {...props} item={item} />
+    case 'task':
+      return <DueTaskRow {...props} item={item} />
+    case 'document':
+      return <OutstandingRow {...props} item={item} />
+    case 'reply':
+      return <ReplyRow {...props} item={item} />
+  }
 }
 
 const styles = StyleSheet.create({
@@ -189,4 +171,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
+  disabled: { opacity: 0.45 },
 })

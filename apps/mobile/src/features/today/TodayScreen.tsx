@@ -1,7 +1,7 @@
 import { formatCount, formatDate, joinDetails } from '@keyday/shared'
 import { router } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
-import { Platform } from 'react-native'
+import { Platform, useWindowDimensions } from 'react-native'
 import { AppScreen, useReload } from '../../shell'
 import { useIsWide } from '../../theme/theme'
 import {
@@ -13,13 +13,14 @@ import {
   useIsOffline,
   useToday,
 } from '../../ui'
-import { SECTION_NAMES } from './today-sections'
+import { countItems } from './today-sections'
 import { TodayBoard } from './TodayBoard'
 import { TodayList } from './TodayList'
 import { useTodayScope } from './use-today-scope'
 import { useTodayView } from './use-today-view'
 
 const SCOPE_OPTIONS = createOptions({ all: 'All', mine: 'Mine' })
+const LONG_SUBTITLE_MIN_WIDTH = 375
 
 function EmptyToday({
   isCurrent,
@@ -49,11 +50,7 @@ function EmptyToday({
       }
     >
       {closingCount === 0 && (
-        <Button
-          icon="add"
-          label="Add your first closing"
-          onPress={() => router.push('/closings/new')}
-        />
+        <Button icon="add" label="Add a closing" onPress={() => router.push('/closings/new')} />
       )}
     </EmptyState>
   )
@@ -66,8 +63,10 @@ export function TodayScreen(): ReactNode {
   const [scope, setScope] = useTodayScope()
   const view = useTodayView()
   const { data } = view
-  const closingCount = Object.keys(data?.streetsByClosingId ?? {}).length
-  const isEmpty = data !== null && SECTION_NAMES.every((name) => data[name].length === 0)
+  const closingCount = data?.closings.length ?? 0
+  const closingNoun =
+    useWindowDimensions().width < LONG_SUBTITLE_MIN_WIDTH ? 'closing' : 'active closing'
+  const isEmpty = data !== null && countItems(data) === 0
   const isStale = isOffline || view.error !== null
   // A cached empty result may be outdated, so it counts as loading while the server is reachable.
   const isLoading = isEmpty && view.savedAt !== undefined && !isStale
@@ -77,7 +76,7 @@ export function TodayScreen(): ReactNode {
       title="Today"
       subtitle={joinDetails(
         formatDate(today, today),
-        closingCount > 0 && formatCount(closingCount, 'active closing'),
+        closingCount > 0 && formatCount(closingCount, closingNoun),
       )}
       isFullWidth={useIsWide()}
       view={isLoading ? { ...view, data: null } : view}
@@ -94,7 +93,7 @@ export function TodayScreen(): ReactNode {
       {isEmpty && (
         <TodayList
           sections={[]}
-          streetsByClosingId={{}}
+          closings={[]}
           header={<EmptyToday isCurrent={!isStale} closingCount={closingCount} />}
         />
       )}

@@ -9,6 +9,7 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { AppScreen, useActiveSession } from '../../shell'
 import { useToday } from '../../ui'
+import { NotFoundScreen } from '../navigation/NotFoundScreen'
 import { filterByDay, SECTION_NAMES, SECTIONS } from './today-sections'
 import { TodayList } from './TodayList'
 import { useTodayView } from './use-today-view'
@@ -18,14 +19,15 @@ export function TodaySectionScreen(): ReactNode {
   const today = useToday()
   const params = useLocalSearchParams<{ section: string; scope?: string; day?: string }>()
   const view = useTodayView()
-  const name = SECTION_NAMES.find((sectionName) => sectionName === params.section) ?? 'deadlines'
+  const name = SECTION_NAMES.find((sectionName) => sectionName === params.section)
+  if (!name) return <NotFoundScreen />
   const { title, emptyText } = SECTIONS[name]
   if (!view.data) return <AppScreen title={title} parentPath="/" view={view} />
 
   const isDeadlines = name === 'deadlines'
   const isMine = isDeadlines && params.scope === 'mine'
   const day = isDeadlines ? calendarDateSchema.safeParse(params.day).data : undefined
-  const { deadlines, streetsByClosingId } = view.data
+  const { deadlines, closings } = view.data
   const items = isDeadlines
     ? filterByDay(isMine ? filterOwnDeadlines(deadlines, user.id) : deadlines, day)
     : view.data[name]
@@ -40,7 +42,7 @@ export function TodaySectionScreen(): ReactNode {
       parentPath="/"
       view={view}
     >
-      <TodayList sections={[{ items, emptyText }]} streetsByClosingId={streetsByClosingId} />
+      <TodayList sections={[{ items, emptyText }]} closings={closings} />
     </AppScreen>
   )
 }

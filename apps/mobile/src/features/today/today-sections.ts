@@ -1,10 +1,5 @@
-import {
-  type AwaitingReply,
-  type CalendarDate,
-  type Deadline,
-  isContractual,
-  type OutstandingDocument,
-} from '@keyday/shared'
+import { type CalendarDate, type Deadline, isContractual } from '@keyday/shared'
+import type { SectionItems, TodayItem } from './today-data'
 
 export const SECTION_NAMES = ['deadlines', 'documents', 'replies'] as const
 export type SectionName = (typeof SECTION_NAMES)[number]
@@ -15,64 +10,72 @@ export const SECTIONS: Record<SectionName, { title: string; emptyText: string }>
   replies: { title: 'Awaiting reply', emptyText: 'No drafts or unread replies.' },
 }
 
-export interface SectionItems {
-  deadlines: Deadline[]
-  documents: OutstandingDocument[]
-  replies: AwaitingReply[]
-}
-export type TodayItem = SectionItems[SectionName][number]
-
 /** Deadlines get two rows for each one of the other sections. */
-const ALLOCATION_ORDER: SectionName[] = ['deadlines', 'documents', 'replies', 'deadlines']
+const ROW_WEIGHTS: Record<SectionName, number> = { deadlines: 2, documents: 1, replies: 1 }
 
-export function getItemKey(item: TodayItem): string {
-  return `${item.closingId}/${item.id}`
+export function getItemKey({ kind, closingId, id }: TodayItem): string {
+  return `${kind}/${closingId}/${id}`
+}
+
+export function countItems(items: SectionItems): number {
+  return SECTION_NAMES.reduce((total, name) => total + items[name].length, 0)
 }
 
 export function filterByDay(deadlines: Deadline[], day: CalendarDate | undefined): Deadline[] {
   return day ? deadlines.filter(({ date }) => date === day) : deadlines
 }
 
-function allocateRows(items: SectionItems, rowBudget: number): Record<SectionName, number> {
-  const rowCounts = { deadlines: 0, documents: 0, replies: 0 }
-  let remainingRows = Math.min(
-    rowBudget,
-    items.deadlines.length + items.documents.length + items.replies.length,
-  )
-  while (remainingRows > 0) {
-    for (const name of ALLOCATION_ORDER) {
-      if (remainingRows === 0 || rowCounts[name] === items[name].length) continue
-      rowCounts[name] += 1
-      remainingRows -= 1
-    }
+/** True for a key date or contract deadline that is overdue or due today. */
+function isCritical(deadline: Deadline, today: CalendarDate): boolean {
+  return deadline.date <= today && isContractual(deadline)
+}
+
+function allocateRows(
+  items: SectionItems,
+  rowBudget: number,
+  criticalCount: number,
+): Record<SectionName, number> {
+  const rowCounts = {
+    deadlines: Math.min(items.deadlines.length, criticalCount + 1),
+    documents: Math.min(items.documents.length, 1),
+    replies: Math.min(items.replies.length, 1),
+  }
+  const getShare = (name: SectionName): number => rowCounts[name] / ROW_WEIGHTS[name]
+  while (rowCounts.deadlines + rowCounts.documents + rowCounts.replies < rowBudget) {
+    const candidates = SECTION_NAMES.filter((name) => rowCounts[name] < items[name].length)
+    const [nextName] = candidates.sort((left, right) => getShare(left) - getShare(right))
+    if (!nextName) break
+    rowCounts[nextName] += 1
   }
   return rowCounts
 }
 
 /**
- * Returns the most urgent rows of each section, `rowBudget` in total. A key date or contract
- * deadline that is overdue or due today is always included, even if that exceeds the budget.
+ * Returns the most urgent rows of each section, `rowBudget` in total. Every critical deadline and
+ * one other row of each section are always included, even if that exceeds the budget.
  */
 export function collapseSections(
   items: SectionItems,
   rowBudget: number,
   today: CalendarDate,
 ): SectionItems {
-  const rowCounts = allocateRows(items, rowBudget)
-  const isCritical = (deadline: Deadline): boolean =>
-    deadline.date <= today && isContractual(deadline)
-  const optionalRowCount = Math.max(
-    1,
-    rowCounts.deadlines - items.deadlines.filter(isCritical).length,
-  )
-  const optionalRows = new Set(
-    items.deadlines.filter((deadline) => !isCritical(deadline)).slice(0, optionalRowCount),
-  )
+  const otherDeadlines = items.deadlines.filter((deadline) => !isCritical(deadline, today))
+  const criticalCount = items.deadlines.length - otherDeadlines.length
+  const rowCounts = allocateRows(items, rowBudget, criticalCount)
+  const hiddenDeadlines = new Set(otherDeadlines.slice(rowCounts.deadlines - criticalCount))
   return {
-    deadlines: items.deadlines.filter(
-      (deadline) => isCritical(deadline) || optionalRows.has(deadline),
-    ),
+    deadlines: items.deadlines.filter((deadline) => !hiddenDeadlines.has(deadline)),
     documents: items.documents.slice(0, rowCounts.documents),
     replies: items.replies.slice(0, rowCounts.replies),
   }
+}
+
+/** Returns all `deadlines`, unless that would leave a critical one below the first `rowBudget` rows. */
+export function selectColumnDeadlines(
+  deadlines: Deadline[],
+  rowBudget: number,
+  today: CalendarDate,
+): Deadline[] {
+  if (!deadlines.slice(rowBudget).some((deadline) => isCritical(deadline, today))) return deadlines
+  return collapseSections({ deadlines, documents: [], replies: [] }, rowBudget, today).deadlines
 }

@@ -1,12 +1,3 @@
-import {
-  type AwaitingReply,
-  type Deadline,
-  getStreet,
-  listAwaitingReplies,
-  listDeadlines,
-  listOutstandingDocuments,
-  type OutstandingDocument,
-} from '@keyday/shared'
 import { useMemo } from 'react'
 import {
   queryActiveClosings,
@@ -23,14 +14,7 @@ import {
   type ViewState,
 } from '../../shell'
 import { useToday } from '../../ui'
-
-export interface TodayData {
-  /** Has one entry for each active closing. */
-  streetsByClosingId: Record<string, string>
-  deadlines: Deadline[]
-  documents: OutstandingDocument[]
-  replies: AwaitingReply[]
-}
+import { buildTodayData, type TodayData } from './today-data'
 
 /** Runs five queries, however many closings there are. */
 export function useTodayView(): ViewState<TodayData> {
@@ -42,32 +26,23 @@ export function useTodayView(): ViewState<TodayData> {
   const threadsQuery = useQuery(queryThreadsWithDrafts(user))
   const threadReadsQuery = useQuery(queryUnreadThreads(user))
 
+  const closings = closingsQuery.records
+  const tasks = tasksQuery.records
+  const documents = documentsQuery.records
+  const threads = threadsQuery.records
+  const threadReads = threadReadsQuery.records
   const liveData = useMemo(() => {
-    const closings = closingsQuery.records
-    const tasks = tasksQuery.records
-    const documents = documentsQuery.records
-    if (!closings || !tasks || !documents || !threadsQuery.records || !threadReadsQuery.records)
-      return null
-    return {
-      streetsByClosingId: Object.fromEntries(
-        closings.map(({ id, address }) => [id, getStreet(address)]),
-      ),
-      deadlines: listDeadlines({ closings, tasks, documents }, today),
-      documents: listOutstandingDocuments(closings, documents),
-      replies: listAwaitingReplies(closings, threadsQuery.records, threadReadsQuery.records),
-    }
-  }, [
-    closingsQuery.records,
-    tasksQuery.records,
-    documentsQuery.records,
-    threadsQuery.records,
-    threadReadsQuery.records,
-    today,
-  ])
+    if (!closings || !tasks || !documents || !threads || !threadReads) return null
+    return buildTodayData({ closings, tasks, documents, threads, threadReads }, today)
+  }, [closings, tasks, documents, threads, threadReads, today])
 
-  return useCachedView(
-    'today',
-    liveData,
-    findQueryError(closingsQuery, tasksQuery, documentsQuery, threadsQuery, threadReadsQuery),
+  const error = findQueryError(
+    closingsQuery,
+    tasksQuery,
+    documentsQuery,
+    threadsQuery,
+    threadReadsQuery,
   )
+  // Every active user has a Today, so a denied query is a failure to retry, never "not found".
+  return useCachedView('today', liveData, error && 'failed')
 }
