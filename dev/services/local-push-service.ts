@@ -1,6 +1,6 @@
 import type { Backend } from '@keyday/mobile/src/data/backend'
 import type { PushService, ReceivedNotification } from '@keyday/mobile/src/services/push-service'
-import { decodeRecord, type UserNotification } from '@keyday/shared'
+import { decodeRecord, type Instant, type UserNotification } from '@keyday/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import {
   collection,
@@ -17,6 +17,7 @@ import { nanoid } from 'nanoid/non-secure'
 import { Platform } from 'react-native'
 
 const TOKEN_STORAGE_KEY = 'keyday-dev:pushToken'
+const CURSOR_STORAGE_KEY = 'keyday-dev:lastDeliveredAt'
 
 async function loadDeviceToken(): Promise<string> {
   const token = (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? `local-${nanoid()}`
@@ -24,45 +25,57 @@ async function loadDeviceToken(): Promise<string> {
   return token
 }
 
-/** Records a token in Firestore and delivers notifications inside the app, while it is open. */
+/** Returns the creation time of the last delivered notification, or else the registration time. */
+async function loadCursor(): Promise<Instant> {
+  const cursor = (await AsyncStorage.getItem(CURSOR_STORAGE_KEY)) ?? String(Date.now())
+  await AsyncStorage.setItem(CURSOR_STORAGE_KEY, cursor)
+  return Number(cursor)
+}
+
+/**
+ * Records a token in Firestore and delivers notifications inside the app. Those created while the
+ * app was closed are delivered at the next launch.
+ */
 export function createLocalPushService({ auth, firestore }: Backend): PushService {
   const listeners = new Set<(notification: ReceivedNotification) => void>()
-  let stopDelivery = (): void => {}
+  let stopListening = (): void => {}
+
+  function stopDelivery(): void {
+    stopListening()
+    void AsyncStorage.removeItem(CURSOR_STORAGE_KEY)
+  }
   auth.onAuthStateChanged((user) => user ?? stopDelivery())
 
-  function startDelivery(userId: string): () => void {
+  function startDelivery(userId: string, initialCursor: Instant): void {
     const latest = query(
       collection(firestore, 'users', userId, 'notifications'),
       orderBy('createdAt', 'desc'),
       limit(20),
     )
-    let hasInitialSnapshot = false
-    return onSnapshot(
-      latest,
-      { includeMetadataChanges: true },
-      {
-        next(snapshot) {
-          const additions = hasInitialSnapshot
-            ? snapshot.docChanges().filter(({ type }) => type === 'added')
-            : []
-          hasInitialSnapshot ||= !snapshot.metadata.fromCache
-          for (const addition of additions) {
-            for (const listener of listeners)
-              listener({ ...decodeRecord<UserNotification>(addition.doc), wasOpened: false })
-          }
-        },
-        // The rules end the listener when the account is deactivated.
-        error() {},
+    let cursor = initialCursor
+    stopListening()
+    stopListening = onSnapshot(latest, {
+      next(snapshot) {
+        const undelivered = snapshot.docs
+          .map((document) => decodeRecord<UserNotification>(document))
+          .filter(({ createdAt }) => createdAt > cursor)
+        for (const notification of undelivered.reverse()) {
+          cursor = notification.createdAt
+          for (const listener of listeners) listener({ ...notification, wasOpened: false })
+        }
+        AsyncStorage.setItem(CURSOR_STORAGE_KEY, String(cursor)).catch(() => {})
       },
-    )
+      // The rules end the listener when the account is deactivated.
+      error() {},
+    })
   }
 
   async function setEnabled(isEnabled: boolean): Promise<void> {
     await auth.authStateReady()
     const userId = auth.currentUser?.uid
-    stopDelivery()
     if (!userId) return
-    if (isEnabled) stopDelivery = startDelivery(userId)
+    if (isEnabled) startDelivery(userId, await loadCursor())
+    else stopDelivery()
 
     const token = await loadDeviceToken()
     const tokenRef = doc(firestore, 'users', userId, 'pushTokens', token)

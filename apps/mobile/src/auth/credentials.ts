@@ -54,13 +54,14 @@ export async function requestPasswordReset(auth: Auth, email: string): Promise<v
   })
 }
 
-export async function setPasswordAndSignIn(
+/** Resolves to the email of the account that `passwordCode` belongs to. */
+export async function setPassword(
   auth: Auth,
   passwordCode: string,
   password: string,
-): Promise<void> {
+): Promise<string> {
   if (passwordCode === '') throw INVALID_LINK
   const email = await verifyPasswordResetCode(auth, passwordCode).catch(throwAuthError)
   await confirmPasswordReset(auth, passwordCode, password).catch(throwAuthError)
-  await signIn(auth, email, password)
+  return email
 }

@@ -11,6 +11,9 @@ export interface PushService {
   register(): Promise<void>
   /** Returns a function that removes `listener`. */
   onReceive(listener: (notification: ReceivedNotification) => void): () => void
-  /** `false` stops delivery and deletes this device's record. `true` restores both. */
+  /**
+   * `false` stops delivery and deletes this device's record. `true` restores both. Delivery must stop
+   * even if the record cannot be deleted, as when the user is offline or deactivated.
+   */
   setEnabled(isEnabled: boolean): Promise<void>
 }

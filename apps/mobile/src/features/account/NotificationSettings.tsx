@@ -14,7 +14,8 @@ export function NotificationSettings(): ReactNode {
   const colors = useColors()
   const isOffline = useIsOffline()
   const runInline = useInlineAction()
-  const isDenied = useStoreState(permissionStore) === 'denied'
+  const permission = useStoreState(permissionStore)
+  const isDenied = permission === 'denied'
   const isAvailable = pushService !== null && !isDenied
 
   function setPushEnabled(pushEnabled: boolean): void {
@@ -48,6 +49,19 @@ export function NotificationSettings(): ReactNode {
           />
         }
       />
+      {permission === 'undetermined' && writer.user.pushEnabled && (
+        <CardBody>
+          <Notice
+            tone="accent"
+            icon="bell"
+            message="This device needs your permission to show notifications."
+            action={{
+              label: 'Allow',
+              onPress: () => runInline(() => permissionStore.refreshPermission(true)),
+            }}
+          />
+        </CardBody>
+      )}
       {isDenied && (
         <CardBody>
           <Notice

@@ -1,16 +1,22 @@
 import { Store } from '../../storage/store'
-
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined'
+import { getPermission, requestPermission, type SystemPermission } from './system-permission'
 
 /** The device's notification permission, or `null` until it has been read. */
-class PermissionStore extends Store<NotificationPermission | null> {
-  /** Reads the permission, then shows the system prompt if `shouldPrompt` and it is undetermined. */
+export class PermissionStore extends Store<SystemPermission['status'] | null> {
+  private hasPrompted = false
+
+  /** Reads the permission, and shows the system prompt if `shouldPrompt` and the system allows it. */
   async refreshPermission(shouldPrompt: boolean): Promise<void> {
-    // Imported on demand to keep the library out of the first render.
-    const { getPermissionsAsync, requestPermissionsAsync } = await import('expo-notifications')
-    this.setState((await getPermissionsAsync()).status)
-    if (shouldPrompt && this.getState() === 'undetermined')
-      this.setState((await requestPermissionsAsync()).status)
+    const { status, canAskAgain } = await getPermission()
+    this.setState(status)
+
+    // Android 13 reports `denied` before the first prompt. Its prompt also backgrounds the app,
+    // which causes another refresh, so `hasPrompted` prevents a second prompt after a refusal.
+    const canPrompt =
+      status === 'undetermined' || (status === 'denied' && canAskAgain && !this.hasPrompted)
+    if (!shouldPrompt || !canPrompt) return
+    this.hasPrompted = true
+    this.setState((await requestPermission()).status)
   }
 }
 

@@ -18,9 +18,11 @@ export function useNotifications(): void {
   const isEnabled = permission === null ? null : pushEnabled && permission !== 'denied'
 
   useEffect(() => {
-    // Browsers allow the prompt only after a user gesture, so there the Account toggle asks.
-    if (pushService && isForeground)
-      void permissionStore.refreshPermission(pushEnabled && Platform.OS !== 'web')
+    if (!pushService || !isForeground) return
+    // Browsers allow the prompt only after a user gesture, so there Account asks.
+    const shouldPrompt = pushEnabled && Platform.OS !== 'web'
+    // A failed read is retried when the app next enters the foreground.
+    permissionStore.refreshPermission(shouldPrompt).catch(() => {})
   }, [isForeground, pushEnabled, pushService])
 
   useEffect(() => {

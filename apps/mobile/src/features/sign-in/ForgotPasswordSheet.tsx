@@ -39,6 +39,7 @@ export function ForgotPasswordSheet({
       onSubmit={sendLink}
       onClose={onClose}
     >
+      <Text>We&apos;ll email you a link to set a new password.</Text>
       <FormProvider {...form}>
         <FormEmailField autoComplete="username" autoFocus />
       </FormProvider>

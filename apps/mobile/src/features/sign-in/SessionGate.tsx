@@ -4,11 +4,13 @@ import { ActivityIndicator } from 'react-native'
 import { OfflineView, SignedIn, useRuntime, useSession } from '../../shell'
 import { useColors } from '../../theme/theme'
 import { Button, layoutStyles, Screen, useIsOffline } from '../../ui'
+import { useSignOut } from '../account/use-sign-out'
 import { AuthLayout } from './AuthLayout'
 import { SignInScreen } from './SignInScreen'
 
 function SessionFallback(): ReactNode {
-  const { backend, connection } = useRuntime()
+  const { connection } = useRuntime()
+  const signOut = useSignOut()
   const { status } = useSession()
   const colors = useColors()
   const isOffline = useIsOffline()
@@ -20,7 +22,7 @@ function SessionFallback(): ReactNode {
         title="This account has no access"
         message="It isn't an active member of a workspace. Ask your workspace owner to add or reactivate it."
       >
-        <Button variant="outline" label="Sign out" onPress={() => backend.auth.signOut()} />
+        <Button variant="outline" label="Sign out" onPress={signOut} />
       </AuthLayout>
     )
   }

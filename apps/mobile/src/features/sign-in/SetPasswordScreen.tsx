@@ -2,9 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { FormProvider } from 'react-hook-form'
 import * as z from 'zod'
-import { setPasswordAndSignIn } from '../../auth/credentials'
+import { setPassword, signIn } from '../../auth/credentials'
 import { useRuntime } from '../../shell'
 import { Button, ErrorNotice, SubmitContext, useAsyncAction, useSchemaForm } from '../../ui'
+import { removePushToken } from '../notifications/remove-push-token'
 import { AuthLayout } from './AuthLayout'
 import { PasswordField } from './PasswordField'
 
@@ -12,12 +13,15 @@ const PASSWORD_HINT = 'Use at least 8 characters.'
 const formSchema = z.object({ password: z.string().min(8, PASSWORD_HINT) })
 
 export function SetPasswordScreen(): ReactNode {
-  const { auth } = useRuntime().backend
+  const { backend, pushService } = useRuntime()
   const { code = '' } = useLocalSearchParams<{ code?: string }>()
   const form = useSchemaForm(formSchema, { password: '' })
   const submission = useAsyncAction()
   const savePassword = form.handleSubmit(async ({ password }) => {
-    await setPasswordAndSignIn(auth, code, password)
+    const email = await setPassword(backend.auth, code, password)
+    // Another user may be signed in on this device.
+    await removePushToken(pushService)
+    await signIn(backend.auth, email, password)
     router.replace('/')
   })
   const submitForm = (): Promise<void> => submission.run(savePassword)

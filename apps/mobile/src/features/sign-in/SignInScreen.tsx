@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
 import { FormProvider } from 'react-hook-form'
+import { StyleSheet } from 'react-native'
 import * as z from 'zod'
 import { signIn } from '../../auth/credentials'
 import { OfflineView, useRuntime } from '../../shell'
@@ -42,7 +43,7 @@ export function SignInScreen(): ReactNode {
   if (isUnreachable) {
     return (
       <Screen>
-        <ScrollBody>
+        <ScrollBody contentContainerStyle={styles.centered}>
           <OfflineView onRetry={submitForm} isRetrying={submission.isPending} />
           <Button variant="plain" label="Back to sign-in" onPress={() => setIsUnreachable(false)} />
         </ScrollBody>
@@ -78,3 +79,5 @@ export function SignInScreen(): ReactNode {
     </>
   )
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } })

@@ -1,7 +1,7 @@
 import { accountFieldsSchema, type CallableInput, type User } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
 import { FormProvider } from 'react-hook-form'
-import { useCallServer } from '../../shell'
+import { useActiveSession, useCallServer } from '../../shell'
 import { Button, ConfirmSheet, FormSheet, HStack, useSchemaForm } from '../../ui'
 import { RoleField } from './AddMemberSheet'
 
@@ -15,6 +15,7 @@ export function EditMemberSheet({
   onClose: () => void
 }): ReactNode {
   const callServer = useCallServer()
+  const isSelf = useActiveSession().user.id === member.id
   const form = useSchemaForm(formSchema, { role: member.role })
   const [isConfirming, setIsConfirming] = useState(false)
   const updateAccount = (changes: CallableInput<'updateAccount'>['changes']): Promise<void> =>
@@ -24,10 +25,10 @@ export function EditMemberSheet({
   if (isConfirming) {
     return (
       <ConfirmSheet
-        title={`${toggleLabel} ${member.name}?`}
+        title={`${toggleLabel} ${isSelf ? 'your own account' : member.name}?`}
         message={
           member.active
-            ? 'They lose access at once, on every device. Their work stays.'
+            ? 'Access ends at once, on every device. Past work stays on each closing.'
             : 'They can sign in again and see the closings they are on.'
         }
         submitLabel={toggleLabel}
@@ -51,7 +52,7 @@ export function EditMemberSheet({
       <HStack>
         <Button
           variant={member.active ? 'plainDanger' : 'plain'}
-          label={toggleLabel}
+          label={`${toggleLabel} account`}
           needsConnection
           onPress={() => setIsConfirming(true)}
         />

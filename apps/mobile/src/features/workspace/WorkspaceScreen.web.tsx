@@ -8,8 +8,8 @@ import {
   CardList,
   FormSheet,
   FormTextField,
-  HStack,
   Icon,
+  IconButton,
   Row,
   useSchemaForm,
 } from '../../ui'
@@ -50,7 +50,20 @@ export function WorkspaceScreen(): ReactNode {
 
   const { workspace, users } = view.data
   return (
-    <AppScreen title={workspace.name} subtitle="Workspace" parentPath="/account" view={view}>
+    <AppScreen
+      title={workspace.name}
+      subtitle="Workspace"
+      parentPath="/account"
+      view={view}
+      actions={
+        <IconButton
+          icon="edit"
+          label="Rename workspace"
+          needsConnection
+          onPress={() => setSheet('rename')}
+        />
+      }
+    >
       <CardList
         sections={[
           { title: 'Members', items: users.filter(({ active }) => active) },
@@ -59,7 +72,7 @@ export function WorkspaceScreen(): ReactNode {
         getKey={({ id }) => id}
         renderItem={(member) => (
           <Row
-            title={member.name}
+            title={member.id === user.id ? `${member.name} (you)` : member.name}
             detail={joinDetails(USER_ROLE_LABELS[member.role], member.email)}
             leading={<Avatar name={member.name} tone={member.active ? 'info' : 'neutral'} />}
             trailing={<Icon name="forward" color="secondary" size={18} />}
@@ -67,23 +80,13 @@ export function WorkspaceScreen(): ReactNode {
           />
         )}
         ListHeaderComponent={
-          <HStack wrap gap={10}>
-            <Button
-              grow
-              variant="dashed"
-              icon="add"
-              label="Add member"
-              needsConnection
-              onPress={() => setSheet('add')}
-            />
-            <Button
-              variant="outline"
-              icon="edit"
-              label="Rename workspace"
-              needsConnection
-              onPress={() => setSheet('rename')}
-            />
-          </HStack>
+          <Button
+            variant="dashed"
+            icon="add"
+            label="Add member"
+            needsConnection
+            onPress={() => setSheet('add')}
+          />
         }
       />
       {sheet === 'add' && <AddMemberSheet onClose={() => setSheet(null)} />}
