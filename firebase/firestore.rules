@@ -107,6 +107,7 @@ service cloud.firestore {
     function isNewChild(data, closingId, childId, keys) {
       return isOwnNewRecord(data)
         && isValidId(childId)
+        && !exists(/databases/$(database)/documents/closings/$(closingId)/recordTombstones/$(childId))
         && hasAccessFields(data, closingId)
         && hasExactKeys(data, keys.concat(['ownerId', 'createdAt', 'closingId', 'workspaceId', 'memberIds', 'closingActive']));
     }
@@ -146,6 +147,7 @@ service cloud.firestore {
     function isNewClosing(data, closingId) {
       return isOwnNewRecord(data)
         && isValidId(closingId)
+        && !exists(/databases/$(database)/documents/users/$(request.auth.uid)/formerClosings/$(closingId))
         && isInWorkspace(data.workspaceId)
         && hasExactKeys(data, ['ownerId', 'createdAt', 'updatedAt', 'workspaceId', 'memberIds', 'address', 'purchasePriceCents', 'side', 'status', 'effectiveDate', 'optionPeriodEnd', 'appraisalDate', 'financingDeadline', 'walkthroughDate', 'signingDate', 'fundingDate', 'holidays', 'metDates', 'fundingConfirmedBy', 'datesRevision'])
         && data.updatedAt == request.time

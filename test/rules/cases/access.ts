@@ -10,7 +10,9 @@ import {
   CLOSING_PATH,
   FIXTURES,
   getThreadReadPath,
+  DELETED_ID,
   STORED_ID,
+  TOMBSTONE_PATHS,
   UNKNOWN_COLLECTION_PATHS,
   WORKSPACE_PATH,
 } from '../support/fixtures'
@@ -29,6 +31,7 @@ import {
 const OPERATIONS = ['get', 'list', 'create', 'update', 'delete']
 
 const SHARED_ROWS = [
+  ...TOMBSTONE_PATHS.map((path) => ({ path })),
   { path: WORKSPACE_PATH, allowed: { get: WORKSPACE_USERS } },
   {
     path: CLOSING_PATH,
@@ -69,6 +72,7 @@ const PER_USER_ROWS = [
     allowedOnOwn: { get: ACTIVE_USERS, list: ACTIVE_USERS, delete: ACTIVE_USERS },
   },
   { getPath: (userId) => `users/${userId}/usage/${STORED_ID}` },
+  { getPath: (userId) => `users/${userId}/formerClosings/${DELETED_ID}` },
   {
     getPath: (userId) => `${WORKSPACE_PATH}/checklists/${userId}`,
     buildCreate: buildChecklistCreate,

@@ -1,6 +1,12 @@
 // Access to a closing that is not active, and to its children.
 import { buildCase, buildDataCase } from '../support/build-cases'
-import { CLOSED_CLOSING, CLOSING, DELETING_CLOSING, STORED_ID } from '../support/fixtures'
+import {
+  CLOSED_CLOSING,
+  CLOSING,
+  DELETED_ID,
+  DELETING_CLOSING,
+  STORED_ID,
+} from '../support/fixtures'
 import {
   buildChildCreate,
   buildClosingCreate,
@@ -35,6 +41,10 @@ export const CLOSING_STATUS_CASES = {
     ...listViewerRequests(DELETING_CLOSING).map((request) => buildCase(request, false)),
     buildCase(overrideId(buildClosingCreate(), DELETING_CLOSING.id), false),
   ],
+  'a create that is resent after the record was deleted': [
+    buildClosingCreate(),
+    ...CREATABLE_CHILD_COLLECTIONS.map((collectionId) => buildChildCreate(collectionId)),
+  ].map((request) => buildCase(overrideId(request, DELETED_ID), false)),
   'a closing that does not exist': listViewerRequests({ ...CLOSING, id: 'missing' }).map(
     (request) => buildCase(request, false),
   ),

@@ -93,6 +93,11 @@ function listClosingEntries(closing) {
   ]
 }
 
+export const DELETED_ID = 'deleted'
+export const TOMBSTONE_PATHS = ['recordTombstones', 'fileTombstones'].map(
+  (collectionId) => `closings/${CLOSING.id}/${collectionId}/${DELETED_ID}`,
+)
+
 function listPrivateEntries(userId) {
   const pushToken = { ownerId: userId, createdAt, userId, token: 'token', platform: 'ios' }
   return [
@@ -100,6 +105,7 @@ function listPrivateEntries(userId) {
     [`users/${userId}/notifications/${STORED_ID}`, { kind: 'draft', title: 'Draft', createdAt }],
     [`users/${userId}/discardedFiles/${STORED_ID}`, { fileKey: 'active/survey.pdf' }],
     [`users/${userId}/usage/${STORED_ID}`, { requestTimes: [createdAt] }],
+    [`users/${userId}/formerClosings/${DELETED_ID}`, {}],
     [`${WORKSPACE_PATH}/checklists/${userId}`, buildChecklist(userId)],
     [getThreadReadPath(userId), buildThreadRead(CLOSING, userId)],
   ]
@@ -113,6 +119,7 @@ export const FIXTURES = new Map(
     ...SIGNED_IN_CALLERS.flatMap(listPrivateEntries),
     ...[CLOSING, CLOSED_CLOSING, DELETING_CLOSING].flatMap(listClosingEntries),
     [`closings/${CLOSED_CLOSING.id}/parties/otherClosingParty`, buildParty(CLOSED_CLOSING)],
+    ...TOMBSTONE_PATHS.map((path) => [path, {}]),
     ...UNKNOWN_COLLECTION_PATHS.map((path) => [
       `${path}/${STORED_ID}`,
       buildTask(CLOSING, OWNED_FIELDS),
