@@ -1,4 +1,3 @@
-import { UTCDate } from '@date-fns/utc'
 import { addDays } from 'date-fns/addDays'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { formatISO } from 'date-fns/formatISO'
@@ -7,9 +6,9 @@ import { compareStrings } from '../text/text'
 /** A day with no time or time zone, as `YYYY-MM-DD`. */
 export type CalendarDate = string
 
-/** Uses UTC so that daylight-saving transitions cannot shift the day. */
-export function parseCalendarDate(date: CalendarDate): UTCDate {
-  return new UTCDate(date)
+/** Returns local noon, which no daylight-saving transition can move to another day. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return new Date(`${date}T12:00:00`)
 }
 
 /** Returns the day of `instant` in its own time zone: the device's, for a `Date` or a number. */

@@ -1,11 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { buildClosing, buildDocument, buildTask } from '../../../../dev/sample/build-records'
-import {
-  getDateMoveError,
-  listDateMoveWarnings,
-  planDateMove,
-  suggestRelatedMoves,
-} from './date-move'
+import { getDateMoveError, planDateMove, suggestRelatedMoves } from './date-move'
 
 const closing = buildClosing({
   optionPeriodEnd: '2027-03-08',
@@ -157,17 +152,4 @@ describe('suggestRelatedMoves', () => {
       expect(listNames(closing, changes, 'owner')).toEqual([])
     },
   )
-})
-
-describe('listDateMoveWarnings', () => {
-  it.each([
-    ['2027-03-25', []],
-    ['2027-03-23', ['Mar 21 is a Sunday.']],
-    [
-      '2027-03-05',
-      ['Funding falls before the appraisal date.', 'Funding falls before the option period ends.'],
-    ],
-  ])('lists the warnings for funding on %s', (fundingDate, expected) => {
-    expect(listDateMoveWarnings(closing, planMove({ fundingDate }), '2027-03-01')).toEqual(expected)
-  })
 })

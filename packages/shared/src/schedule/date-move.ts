@@ -4,8 +4,7 @@ import {
   compareDates,
   countDaysBetween,
 } from '../calendar/calendar-date'
-import { describeNonBusinessDay } from '../calendar/count-days'
-import { getKeyDate, listDateOrderWarnings } from '../closings/key-dates'
+import { getKeyDate } from '../closings/key-dates'
 import { canEditKeyDate, describeKeyDateEditors } from '../closings/permissions'
 import { hasFields, pickChangedFields } from '../records/changes'
 import {
@@ -135,22 +134,4 @@ export function suggestRelatedMoves(
       const from = getKeyDate(closing, name)
       return from === null ? [] : [{ name, from, to: addCalendarDays(from, shiftDays) }]
     })
-}
-
-/** Returns the order warnings, and a note for each new date that is not a business day. */
-export function listDateMoveWarnings(
-  closing: Closing,
-  move: DateMove,
-  today: CalendarDate,
-): string[] {
-  const nextDates = { ...closing, ...move.changes }
-  const newDates = new Set([
-    ...move.keyDates.map(({ to }) => to),
-    ...move.items.filter((item) => item.isOpen).map((item) => item.schedule.dueDate),
-  ])
-  const notes = [...newDates]
-    .sort(compareDates)
-    .map((date) => date && describeNonBusinessDay(date, nextDates.holidays, today))
-    .filter((note) => note !== null)
-  return [...listDateOrderWarnings(nextDates), ...notes]
 }
