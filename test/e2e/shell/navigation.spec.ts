@@ -13,8 +13,10 @@ test("the browser's Back button returns to the previous tab", async ({ page, wor
 
 test('a screen that crashes offers a way back to Today', async ({ page, workspace }) => {
   const closing = buildTeamClosing(workspace)
-  // A number in a string field makes the party's row throw while rendering.
-  await writeClosing(closing, { parties: [buildParty(closing, { phone: 5125550142 as never })] })
+  // An object in a string field makes the party's row throw while rendering.
+  await writeClosing(closing, {
+    parties: [buildParty(closing, { name: { invalid: true } as never })],
+  })
   await signIn(page, workspace.agent, `/closings/${closing.id}?segment=parties`)
   await expect(getText(page, 'Something went wrong')).toBeVisible()
   await getButton(page, 'Go to Today').click()

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { createThemedStyles } from '../theme/theme'
 import { RADIUS, TOUCH_TARGET } from '../theme/tokens'
 import type { Option } from './ChoiceField'
 import { layoutStyles } from './layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+
+/** Below this much window width for each option, labels shrink so that all of them fit. */
+const DENSE_THRESHOLD_WIDTH = 76
 
 interface SegmentsProps<Value> {
   label: string
@@ -21,6 +24,7 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles()
+  const isDense = useWindowDimensions().width / options.length < DENSE_THRESHOLD_WIDTH
   return (
     <ScrollView
       horizontal
@@ -38,9 +42,13 @@ export function Segments<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selected]}
+              style={[styles.segment, isDense && styles.dense, isSelected && styles.selected]}
             >
-              <Text variant="detail" weight="600" color={isSelected ? 'text' : 'secondary'}>
+              <Text
+                variant={isDense ? 'pill' : 'detail'}
+                weight={isDense ? '500' : '600'}
+                color={isSelected ? 'text' : 'secondary'}
+              >
                 {option.label}
               </Text>
             </Touchable>
@@ -70,5 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.field,
     outlineOffset: -3,
   },
+  dense: { minWidth: TOUCH_TARGET, paddingHorizontal: 1, borderWidth: 2 },
   selected: { backgroundColor: colors.selectedSegment },
 }))

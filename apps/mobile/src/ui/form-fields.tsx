@@ -25,12 +25,16 @@ export function FormTextField({ name, ...props }: BoundProps<TextFieldProps>): R
 }
 
 export function FormDateField({ name, ...props }: BoundProps<DateFieldProps>): ReactNode {
-  const { field, fieldState } = useController({ name })
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name })
   return (
     <DateField
       {...props}
-      value={field.value}
-      onChange={field.onChange}
+      inputRef={ref}
+      value={value}
+      onChange={onChange}
       error={fieldState.error?.message}
     />
   )
