@@ -37,14 +37,11 @@ export function DocumentRow({
   const today = useToday()
   const getUserLabel = useUserLabel()
   const upload = useDocumentUpload(document)
-  if (upload) return <UploadRow upload={upload} />
+  const openDocument = (): void => router.push(getDocumentPath(document.closingId, document.id))
+  if (upload) return <UploadRow upload={upload} onPress={openDocument} />
 
   const { status, anchorDate, requestedFromRole, uploadedBy, uploadedAt } = document
-  const rowProps = {
-    title: document.name,
-    isHighlighted,
-    onPress: () => router.push(getDocumentPath(document.closingId, document.id)),
-  }
+  const rowProps = { title: document.name, isHighlighted, onPress: openDocument }
   if (status === 'requested') {
     const dueDate = document.closingActive ? document.dueDate : null
     const source = showsAnchor

@@ -5,6 +5,7 @@ import {
   formatList,
 } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
+import { useActiveSession } from '../../shell'
 import {
   Button,
   DetailText,
@@ -31,6 +32,7 @@ export interface DraftProps {
 }
 
 export function DraftControls({ record, draft, onReplaced, onDiscarded }: DraftProps): ReactNode {
+  const { user } = useActiveSession()
   const now = useNow()
   const isOffline = useIsOffline()
   const actions = useDraftActions(draft)
@@ -73,9 +75,11 @@ export function DraftControls({ record, draft, onReplaced, onDiscarded }: DraftP
   )
 
   if (draft.draftStatus !== 'pending') {
+    // A lost response fails the call of an approval that the server has stored.
+    const error = draft.approval?.userId === user.id ? null : action.error
     return (
       <>
-        <ErrorNotice message={action.error} action={redraftAction} />
+        <ErrorNotice message={error} action={redraftAction} />
         <SentControls draft={draft} actions={actions} />
         {recipientPrompt}
         {editSheet}

@@ -5,12 +5,19 @@ import { formatProgress } from '../documents/describe-document'
 import type { Upload } from './upload-store'
 import { useUploadStore } from './uploads-context'
 
-export function UploadRow({ upload }: { upload: Upload }): ReactNode {
+export function UploadRow({
+  upload,
+  onPress,
+}: {
+  upload: Upload
+  onPress?: () => void
+}): ReactNode {
   const uploadStore = useUploadStore()
   const { target, file, status, sentBytes, error } = upload
   return (
     <Row
       title={target.name}
+      onPress={status === 'refused' ? onPress : undefined}
       leading={<IconTile name={error ? 'warning' : 'upload'} tone={error ? 'late' : 'accent'} />}
       trailingControl={
         <>

@@ -78,6 +78,10 @@ export class UploadStore extends Store<Upload[]> {
       .then(() => this.discardAbandonedFiles())
   }
 
+  removeUpload({ controller }: Upload): void {
+    this.setState(this.getState().filter((upload) => upload.controller !== controller))
+  }
+
   /** The server decides whether each file is attached. A key is kept for later if the server is unreachable. */
   async discardAbandonedFiles(): Promise<void> {
     const { callServer, unconfirmedFiles } = this.dependencies
@@ -149,9 +153,5 @@ export class UploadStore extends Store<Upload[]> {
         upload.controller === controller ? { ...upload, ...changes } : upload,
       ),
     )
-  }
-
-  private removeUpload({ controller }: Upload): void {
-    this.setState(this.getState().filter((upload) => upload.controller !== controller))
   }
 }

@@ -3,7 +3,7 @@ import { callFunction } from '../../data/call-function'
 import { useRuntime, useSession } from '../../shell'
 import { Store, useStoreState } from '../../storage/store'
 import { UnconfirmedFiles } from '../../storage/unconfirmed-files'
-import { type Upload, UploadStore } from './upload-store'
+import { type Upload, UploadStore, type UploadTarget } from './upload-store'
 
 export const NO_FILE_STORE_MESSAGE =
   "File storage is not set up for this workspace, so files can't be uploaded or opened."
@@ -44,9 +44,16 @@ export function useUploads(): Upload[] {
 export function useDocumentUpload({
   id,
   closingId,
-}: {
-  id: string
-  closingId: string
-}): Upload | undefined {
-  return useUploads().find(({ target }) => target.id === id && target.closingId === closingId)
+  fileKey,
+}: Omit<UploadTarget, 'name'>): Upload | undefined {
+  const uploadStore = useUploadStore()
+  const upload = useUploads().find(
+    ({ target }) => target.id === id && target.closingId === closingId,
+  )
+  // The record proves that the file was attached, even if the call's response was lost.
+  const isAttached = Boolean(fileKey) && upload?.storedKey === fileKey
+  useEffect(() => {
+    if (upload && isAttached) uploadStore?.removeUpload(upload)
+  }, [isAttached, upload, uploadStore])
+  return isAttached ? undefined : upload
 }

@@ -5,7 +5,7 @@ import { useAsyncAction } from '../../ui'
 import { type PickedFile, pickFiles, pickPhotos, takePhoto } from './pickers'
 import { readFileBytes } from './read-file-bytes'
 import { readPickedFile } from './read-picked-file'
-import { resizePhoto } from './resize-photo'
+import { resizePhoto, resizeSavedPhoto } from './resize-photo'
 import { suggestDocumentName } from './suggest-name'
 import { validateFile } from './validate-file'
 
@@ -25,12 +25,12 @@ export interface FileSelection {
 }
 
 async function combinePages(pages: string[]): Promise<UploadFile> {
-  const jpegs = await Promise.all(pages.map(readFileBytes))
-  const [firstJpeg] = jpegs
-  if (firstJpeg && jpegs.length === 1) return validateFile(firstJpeg)
+  const photos = await Promise.all(pages.map(readFileBytes))
+  const [firstPhoto] = photos
+  if (firstPhoto && photos.length === 1) return validateFile(firstPhoto)
   // Imported on demand to keep the PDF library out of the startup bundle.
   const { buildPdf } = await import('./build-pdf')
-  return validateFile(await buildPdf(jpegs))
+  return validateFile(await buildPdf(photos))
 }
 
 /** Calls `onSelect` with a validated file and, if it came from the file system, a name for it. */
@@ -55,13 +55,13 @@ export function useFileSelection(
     }
   }
 
-  async function addPages(uris: string[]): Promise<void> {
+  async function addPages(uris: string[], resizePage = resizeSavedPhoto): Promise<void> {
     if (pages.length + uris.length > LIMITS.scanPages) {
       throw new KeydayError('resource-exhausted', `A scan holds at most ${LIMITS.scanPages} pages.`)
     }
     // One at a time, because each full-size photo takes tens of megabytes in memory.
     for (const uri of uris) {
-      const page = await resizePhoto(uri)
+      const page = await resizePage(uri)
       setPages((currentPages) => [...currentPages, page])
     }
   }
@@ -96,7 +96,8 @@ export function useFileSelection(
     isPending: action.isPending,
     error: action.error,
     needsPermission,
-    addFromCamera: () => action.run(() => openPicker(takePhoto).then(addPages)),
+    addFromCamera: () =>
+      action.run(() => openPicker(takePhoto).then((uris) => addPages(uris, resizePhoto))),
     addFromPhotos: () => action.run(addFromPhotos),
     selectFile: (droppedFiles) => action.run(() => selectFile(droppedFiles)),
     finishScan: async () => onSelect(await combinePages(pages)),
