@@ -5,6 +5,7 @@ import {
   type DraftAddressing,
   type DraftMessage,
   type Instant,
+  type Message,
   type MessageLink,
   type RemovedParty,
   toCalendarDate,
@@ -19,6 +20,8 @@ export interface AssistantContext extends ClosingContents {
   workspaceName: string
   userNamesById: Record<string, string>
   removedParties: RemovedParty[]
+  /** The thread's last assistant message, which a pronoun in a typed request refers to. */
+  lastReply?: Message
 }
 
 export interface TextReply {

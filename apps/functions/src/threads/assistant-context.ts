@@ -1,7 +1,7 @@
 import type { AssistantContext } from '@keyday/assistant'
-import type { User, Workspace } from '@keyday/shared'
+import { LIMITS, type Message, type User, type Workspace } from '@keyday/shared'
 import type { ClosingTransaction } from '../callable/closing-transaction'
-import { decodeDocument, getWorkspaceRef } from '../database'
+import { decodeDocument, decodeDocuments, getClosingRef, getWorkspaceRef } from '../database'
 import { listRemovedParties } from '../parties/edit-party'
 import { getLocalDate, resolveTimeZone } from '../time-zone'
 
@@ -23,6 +23,17 @@ export async function loadAssistantRecords(
       .then(decodeDocument<Workspace>),
   ])
   return { parties, tasks, documents, removedParties, workspaceName: workspace?.name ?? '' }
+}
+
+/** Returns the thread's last messages, oldest first. */
+export async function listRecentMessages(closingId: string, threadId: string): Promise<Message[]> {
+  const snapshot = await getClosingRef(closingId)
+    .collection('messages')
+    .where('threadId', '==', threadId)
+    .orderBy('createdAt', 'desc')
+    .limit(LIMITS.assistantContextMessages)
+    .get()
+  return decodeDocuments<Message>(snapshot).reverse()
 }
 
 export function buildAssistantContext(

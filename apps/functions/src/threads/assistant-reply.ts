@@ -13,7 +13,11 @@ import {
 import type { ClosingTransaction } from '../callable/closing-transaction'
 import { defineCallable } from '../callable/define-callable'
 import { runClosingTransaction } from '../callable/define-closing-callable'
-import { buildAssistantContext, loadAssistantRecords } from './assistant-context'
+import {
+  buildAssistantContext,
+  listRecentMessages,
+  loadAssistantRecords,
+} from './assistant-context'
 import { createTimeoutResult, finishRun, type ModelRun, queryModel } from './model-run'
 import { readModelSettings } from './model-settings'
 import { countRequest, listRecentRequestTimes } from './rate-limit'
@@ -89,7 +93,12 @@ async function startRun(input: Input, transaction: ClosingTransaction): Promise<
 
   const settings = readModelSettings()
   if (request.type !== 'text' || settings === null) {
-    const outcome = composeReply(request, context)
+    const messages =
+      request.type === 'text' ? await listRecentMessages(input.closingId, threadId) : []
+    const lastReply = messages.findLast(
+      ({ author, kind }) => author === 'assistant' && kind !== 'error',
+    )
+    const outcome = composeReply(request, { ...context, lastReply })
     if (request.type === 'chase' && outcome.kind !== 'draft')
       throw new KeydayError('failed-precondition', outcome.body)
     writeOutcome(transaction, { thread, readers, runId, outcome })

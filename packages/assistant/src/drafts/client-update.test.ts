@@ -142,3 +142,12 @@ it.each([
 ])('becomes stale after the change %j', (fields, expected) => {
   expect(findStaleReason(draftClientUpdate(context), changeContext(fields))).toBe(expected)
 })
+
+it('mentions received documents that share a name once', () => {
+  const documents = ['first', 'second'].map((id) =>
+    buildDocument(closing, { id, name: 'Addendum', status: 'received' }),
+  )
+  expect(draftClientUpdate({ ...context, documents }).body).toContain(
+    "We've received the addendum.",
+  )
+})

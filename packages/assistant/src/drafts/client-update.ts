@@ -93,7 +93,7 @@ function listCompletedStatements({ closing, documents }: AssistantContext): Stat
     .slice(0, MAX_RECEIVED_DOCUMENTS)
   if (received.length > 0) {
     statements.push({
-      text: `We've received the ${formatList(received.map(formatDocumentName))}.`,
+      text: `We've received the ${formatList([...new Set(received.map(formatDocumentName))])}.`,
       facts: received.map(({ id, name }) => ({ kind: 'documentState', targetId: id, label: name })),
     })
   }

@@ -86,6 +86,44 @@ it.each(UNSUPPORTED_PHRASINGS)('lists its capabilities for %j', (text) => {
   expect(answerQuestion(text, context)).toEqual(CAPABILITIES_REPLY)
 })
 
+describe('a chase that names no document', () => {
+  function answerFollowUp(firstText, followUpText) {
+    return answerQuestion(followUpText, {
+      ...context,
+      lastReply: answerQuestion(firstText, context),
+    })
+  }
+
+  it.each([
+    'chase it',
+    'OK, chase it up please',
+    'can you follow up on that?',
+    'chase that document',
+    'remind him',
+  ])('chases the one document of the last reply for %j', (text) => {
+    expect(answerFollowUp('do we have the survey', text).draftDocumentIds).toEqual(['survey'])
+  })
+
+  it('chases the document of the last draft', () => {
+    expect(answerFollowUp('chase the survey', 'chase it').draftDocumentIds).toEqual(['survey'])
+  })
+
+  it('says that the document of the last reply has arrived', () => {
+    expect(answerFollowUp('do we have the title commitment', 'chase it').body).toBe(
+      '“Title commitment” has already arrived.',
+    )
+  })
+
+  it.each([
+    ["what's left", 'chase it'],
+    ['who is the lender', 'chase it'],
+    ['do we have the survey', 'chase them all'],
+    ['do we have the survey', 'chase a document'],
+  ])('asks which document after %j and %j', (firstText, followUpText) => {
+    expect(answerFollowUp(firstText, followUpText).body).toBe('Which document should I chase?')
+  })
+})
+
 describe('wording', () => {
   it.each([
     ['when is the appraisal', 'Appraisal: Thursday, March 11 (tomorrow).'],

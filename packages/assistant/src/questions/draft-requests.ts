@@ -26,6 +26,23 @@ function askWhichDocument(documents: ClosingDocument[], context: AssistantContex
   return createTextReply('Which document should I chase?', createItemLinks(items, context.today))
 }
 
+function listLastReplyDocumentIds({ lastReply }: AssistantContext): string[] {
+  if (!lastReply) return []
+  if (lastReply.kind === 'draft') return lastReply.draftDocumentIds
+  return lastReply.links.flatMap(({ kind, targetId }) =>
+    kind === 'document' && targetId ? targetId : [],
+  )
+}
+
+function chaseUnnamedDocument(question: string, context: AssistantContext): Reply {
+  const documentIds = listLastReplyDocumentIds(context)
+  const refersToLastReply =
+    /\b(it|that|this|him|her|them)\b/.test(question) && !/\b(all|everything)\b/.test(question)
+  return refersToLastReply && documentIds.length === 1
+    ? draftChase({ type: 'chase', documentIds, partyId: null }, context)
+    : askWhichDocument(context.documents, context)
+}
+
 function chaseDocument(
   question: string,
   keywords: string[],
@@ -81,7 +98,7 @@ export function answerChaseRequest(question: string, context: AssistantContext):
     /\bchase\b|^request\b|^(ask|email|text) .+ (for|to send)\b|^ask .+ about\b/.test(question)
   if (!isChaseRequest || INFORMATION_QUESTION_PATTERN.test(question)) return null
   const keywords = extractKeywords(question, CHASE_VOCABULARY)
-  if (keywords.length === 0) return askWhichDocument(context.documents, context)
+  if (keywords.length === 0) return chaseUnnamedDocument(question, context)
 
   const matches = findDocuments(question, keywords, context)
   const outstandingMatches = matches.filter(({ status }) => status === 'requested')
