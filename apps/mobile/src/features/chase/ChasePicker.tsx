@@ -1,14 +1,10 @@
-import {
-  type ChaseRequest,
-  type ClosingDocument,
-  compareByDueDate,
-  findSoleOwingParty,
-} from '@keyday/shared'
+import { type ChaseRequest, type ClosingDocument, findSoleOwingParty } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
 import { Card, EmptyState, IconTile, Row, Sheet } from '../../ui'
 import type { RecordSheetProps } from '../closings/use-closing-record'
 import { describeOwingParty } from '../documents/describe-document'
 import { RequestDetail } from '../documents/RequestDetail'
+import { sortDocuments } from '../documents/sort-documents'
 import { ChaseButton } from './ChaseButton'
 import { ChaseSheet } from './ChaseSheet'
 import { RecipientPrompt } from './RecipientPrompt'
@@ -21,9 +17,7 @@ export function ChasePicker({
   onClose,
 }: RecordSheetProps & { onSelect: (request: ChaseRequest) => void }): ReactNode {
   const [unresolvedDocument, setUnresolvedDocument] = useState<ClosingDocument | null>(null)
-  const documents = record.documents
-    .filter(({ status }) => status === 'requested')
-    .sort(compareByDueDate)
+  const documents = sortDocuments(record.documents).filter(({ status }) => status === 'requested')
 
   function selectDocument(document: ClosingDocument, partyId: string | null): void {
     if (partyId === null || document.pendingDraftId !== null) return setUnresolvedDocument(document)

@@ -1,9 +1,4 @@
-import {
-  type ClosingDocument,
-  compareByDueDate,
-  DOCUMENT_STATUS_LABELS,
-  DOCUMENT_STATUSES,
-} from '@keyday/shared'
+import { type ClosingDocument, DOCUMENT_STATUS_LABELS, DOCUMENT_STATUSES } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
 import { Button, Card, CardList, EmptyState, HStack, VStack } from '../../ui'
 import { ChaseSheet } from '../chase/ChaseSheet'
@@ -15,6 +10,7 @@ import { UploadSheet } from '../uploads/UploadSheet'
 import { useFileDrop } from '../uploads/use-file-drop'
 import { DocumentRow } from './DocumentRow'
 import { DocumentSheet } from './DocumentSheet'
+import { sortDocuments } from './sort-documents'
 
 export function DocumentsSegment({ record, focusedId }: SegmentProps): ReactNode {
   const { closing, parties } = record
@@ -22,7 +18,7 @@ export function DocumentsSegment({ record, focusedId }: SegmentProps): ReactNode
   const [isRequesting, setIsRequesting] = useState(false)
   const [chasedDocument, setChasedDocument] = useState<ClosingDocument | null>(null)
   const isDragging = useFileDrop((droppedFiles) => setUploadProps({ droppedFiles }))
-  const documents = [...record.documents].sort(compareByDueDate)
+  const documents = sortDocuments(record.documents)
   const newUploads = useUploads().filter(
     ({ target }) =>
       target.closingId === closing.id && !documents.some(({ id }) => id === target.id),
