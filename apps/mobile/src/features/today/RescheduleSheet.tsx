@@ -8,6 +8,7 @@ import {
   pickChangedFields,
   planTaskUpdate,
   type Task,
+  type TaskChanges,
   taskFieldsSchema,
 } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
@@ -56,19 +57,23 @@ function RescheduleForm({
   const form = useSchemaForm(formSchema, initialValues)
   const anchorText = describeAnchor(task)
 
+  function updateTask(currentTask: Task, changes: TaskChanges): Promise<void> {
+    const update = planTaskUpdate(currentTask, changes, closing, now)
+    const patch = createChildPatch('tasks', task, update)
+    return callServer('updateTask', { closingId: closing.id, taskId: task.id, changes }, patch)
+  }
+
   const saveTask = form.handleSubmit((values) => {
     const changes = pickChangedFields(initialValues, values)
-    const patch = createChildPatch('tasks', task, planTaskUpdate(task, changes, closing, now))
-    const taskIds = { closingId: closing.id, taskId: task.id }
+    const updatedTask = { ...task, ...planTaskUpdate(task, changes, closing, now) }
     onClose()
     if (!hasFields(changes)) return
     runUndoable({
       message: changes.rescheduleTo
         ? `Moved to ${formatDate(changes.rescheduleTo, today)}: ${task.title}`
         : `Reassigned: ${task.title}`,
-      apply: () => callServer('updateTask', { ...taskIds, changes }, patch),
-      undo: () =>
-        callServer('updateTask', { ...taskIds, changes: getInverseChanges(task, changes) }),
+      apply: () => updateTask(task, changes),
+      undo: () => updateTask(updatedTask, getInverseChanges(task, changes)),
     })
   })
 
