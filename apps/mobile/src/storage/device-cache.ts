@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 
 const NAMESPACE = 'keyday:cache:'
 /** Increment when the shape of any cached value changes. Older entries are then ignored. */
-const FORMAT_VERSION = 2
+const FORMAT_VERSION = 1
 const KEY_PREFIX = `${NAMESPACE}${FORMAT_VERSION}:`
 
 export interface CacheEntry<Value> {
