@@ -35,6 +35,7 @@ export async function createOwnedRecord(
     await setDoc(ref, { ...fields, ownerId: user.id, createdAt: serverTimestamp() })
   } catch {
     const stored = await getDocFromServer(ref).catch(throwWriteRefused)
-    if (stored.get('ownerId') !== user.id) throwWriteRefused()
+    // The snapshot includes the local write of any other attempt that is still pending.
+    if (stored.metadata.hasPendingWrites || stored.get('ownerId') !== user.id) throwWriteRefused()
   }
 }
