@@ -2,10 +2,13 @@ import {
   type CalendarDate,
   type ClosingDates,
   describeAnchor,
+  describeNonBusinessDay,
   formatShortDate,
+  getErrorMessage,
   joinDetails,
   KEY_DATES,
   type KeyDateName,
+  KeydayError,
 } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -63,7 +66,7 @@ export function DateMoveSheet({
   const today = useToday()
   const [acceptedNames, setAcceptedNames] = useState<KeyDateName[]>([])
   const [reason, setReason] = useState('')
-  const { requestedMove, move, suggestions, warnings, applyMove } = useDateMove(
+  const { requestedMove, move, suggestions, nextDates, orderWarnings, applyMove } = useDateMove(
     record,
     changes,
     acceptedNames,
@@ -77,13 +80,32 @@ export function DateMoveSheet({
     )
   }
 
+  async function confirmMove(): Promise<void> {
+    await applyMove(reason)
+    try {
+      await onMoved()
+    } catch (error) {
+      throw new KeydayError(
+        'failed-precondition',
+        `The dates are saved, but your other changes are not. ${getErrorMessage(error)}`,
+      )
+    }
+  }
+
+  function renderDayNote(date: CalendarDate | null): ReactNode {
+    const note = date && describeNonBusinessDay(date, nextDates.holidays, today)
+    return note ? <DetailText color="soon">{note}</DetailText> : null
+  }
+
+  // The list of items has no maximum length, so everything else comes before it.
   return (
     <FormSheet
       {...describeDateMove(requestedMove, today)}
       isDirty={reason !== ''}
-      onSubmit={() => applyMove(reason).then(onMoved)}
+      onSubmit={confirmMove}
       onClose={onClose}
     >
+      {orderWarnings.length > 0 && <Notice message={orderWarnings.join('\n')} />}
       <VStack gap={0}>
         <Card>
           {requestedMove.keyDates.map(({ name, from, to }) => (
@@ -92,7 +114,9 @@ export function DateMoveSheet({
               title={KEY_DATES[name].label}
               detail={describeResets(name)}
               trailing={<DateChange from={from} to={to} emptyLabel="Not set" />}
-            />
+            >
+              {renderDayNote(to)}
+            </Row>
           ))}
         </Card>
         {suggestions.length > 0 && (
@@ -115,28 +139,36 @@ export function DateMoveSheet({
                   onChange={(isChecked) =>
                     setAcceptedNames(toggleValue(acceptedNames, name, isChecked))
                   }
-                />
+                >
+                  {isAccepted && renderDayNote(to)}
+                </CheckRow>
               )
             })}
           </Section>
         )}
-        <Section
-          title="These will move"
-          count={move.items.length}
-          emptyText="No tasks or documents change."
-        >
-          {move.items.map(({ id, label, isOpen, from, schedule }) => (
-            <Row
-              key={id}
-              title={label}
-              detail={joinDetails(describeAnchor(schedule), !isOpen && 'Done')}
-              trailing={<DateChange from={from} to={schedule.dueDate} emptyLabel="Waiting" />}
-            />
-          ))}
-        </Section>
       </VStack>
-      {warnings.length > 0 && <Notice message={warnings.join('\n')} />}
-      <TextField label="Reason (optional)" value={reason} onChangeText={setReason} />
+      <TextField
+        label="Reason (optional)"
+        placeholder="Kept in the history"
+        value={reason}
+        onChangeText={setReason}
+      />
+      <Section
+        title="These will move"
+        count={move.items.length}
+        emptyText="No tasks or documents change."
+      >
+        {move.items.map(({ id, label, isOpen, from, schedule }) => (
+          <Row
+            key={id}
+            title={label}
+            detail={joinDetails(describeAnchor(schedule), !isOpen && 'Done')}
+            trailing={<DateChange from={from} to={schedule.dueDate} emptyLabel="Waiting" />}
+          >
+            {isOpen && renderDayNote(schedule.dueDate)}
+          </Row>
+        ))}
+      </Section>
     </FormSheet>
   )
 }

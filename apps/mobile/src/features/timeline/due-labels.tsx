@@ -3,7 +3,7 @@ import {
   type CalendarDate,
   formatCountdown,
   formatDate,
-  type Schedule,
+  type Task,
   WAITING_ON_DATE_LABEL,
 } from '@keyday/shared'
 import type { ReactNode } from 'react'
@@ -20,11 +20,15 @@ export function CountdownPill({ date, icon }: { date: CalendarDate; icon?: IconN
   return <Pill label={formatCountdown(date, today)} tone={getDueTone(date, today)} icon={icon} />
 }
 
-/** Shows a countdown up to tomorrow and the date after that. */
-export function DuePill({ schedule: { dueDate, anchorDate } }: { schedule: Schedule }): ReactNode {
+/** Shows a countdown up to tomorrow, and the date after that or if the closing is not active. */
+export function DuePill({
+  task: { dueDate, anchorDate, closingActive },
+}: {
+  task: Task
+}): ReactNode {
   const today = useToday()
   if (dueDate === null) return anchorDate && <Pill label={WAITING_ON_DATE_LABEL} />
-  return dueDate <= addCalendarDays(today, 1) ? (
+  return closingActive && dueDate <= addCalendarDays(today, 1) ? (
     <CountdownPill date={dueDate} />
   ) : (
     <Pill label={formatDate(dueDate, today)} />

@@ -24,6 +24,15 @@ function buildGroup(heading: string, items: TimelineItem[]): TimelineEntry[] {
   return items.length === 0 ? [] : [{ kind: 'heading', id: heading, count: items.length }, ...items]
 }
 
+function insertTodayLine(items: TimelineItem[], today: CalendarDate): TimelineEntry[] {
+  if (items.length === 0) return []
+  return [
+    ...items.filter(({ date }) => compareDates(date, today) < 0),
+    { kind: 'today', id: 'today' },
+    ...items.filter(({ date }) => compareDates(date, today) >= 0),
+  ]
+}
+
 /** Completed tasks are omitted unless they are contract deadlines or `includesDoneTasks` is true. */
 export function listTimelineEntries(
   { closing, tasks, documents }: ClosingItems,
@@ -55,13 +64,11 @@ export function listTimelineEntries(
     )
     .map((document): TimelineItem => ({ kind: 'document', id: document.id, document, date: null }))
 
-  const items = [...keyDates, ...taskItems].sort((left, right) =>
-    compareDates(left.date, right.date),
-  )
+  const datedItems = [...keyDates, ...taskItems]
+    .filter(({ date }) => date !== null)
+    .sort((left, right) => compareDates(left.date, right.date))
   return [
-    ...items.filter(({ date }) => date !== null && date < today),
-    { kind: 'today', id: 'today' },
-    ...items.filter(({ date }) => date !== null && date >= today),
+    ...insertTodayLine(datedItems, today),
     ...buildGroup(
       'Dates not set',
       keyDates.filter(({ date }) => date === null),

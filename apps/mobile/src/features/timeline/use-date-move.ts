@@ -5,21 +5,22 @@ import {
   hasErrorCode,
   KEY_DATES,
   type KeyDateName,
-  listDateMoveWarnings,
+  listDateOrderWarnings,
   type MovedKeyDate,
   planDateMove,
   suggestRelatedMoves,
 } from '@keyday/shared'
 import { useMemo, useState } from 'react'
 import { useActiveSession, useCallServer } from '../../shell'
-import { useToday } from '../../ui'
 
 interface DateMoveState {
   /** The move without any of `suggestions`. */
   requestedMove: DateMove
   move: DateMove
   suggestions: MovedKeyDate[]
-  warnings: string[]
+  /** The closing's dates after `move`. */
+  nextDates: ClosingDates
+  orderWarnings: string[]
   applyMove: (reason: string) => Promise<void>
 }
 
@@ -29,7 +30,6 @@ export function useDateMove(
   acceptedNames: KeyDateName[],
 ): DateMoveState {
   const { user } = useActiveSession()
-  const today = useToday()
   const callServer = useCallServer()
   // The preview is frozen so that it cannot change as the user taps. A conflict makes it live.
   const [frozenItems, setFrozenItems] = useState<ClosingItems | null>(liveItems)
@@ -42,13 +42,15 @@ export function useDateMove(
       if (acceptedNames.includes(name)) allChanges[KEY_DATES[name].field] = to
     }
     const move = planDateMove(items, allChanges)
+    const nextDates = { ...items.closing, ...move.changes }
     return {
       requestedMove: planDateMove(items, changes),
       move,
       suggestions,
-      warnings: listDateMoveWarnings(items.closing, move, today),
+      nextDates,
+      orderWarnings: listDateOrderWarnings(nextDates),
     }
-  }, [items, changes, acceptedNames, user.role, today])
+  }, [items, changes, acceptedNames, user.role])
 
   async function applyMove(reason: string): Promise<void> {
     const { move } = preview
