@@ -1,11 +1,11 @@
-import { NO_SCHEDULE, parseInput, taskFieldsSchema } from '@keyday/shared'
+import { formatList, taskFieldsSchema, truncateLine } from '@keyday/shared'
 import { type ReactNode, useState } from 'react'
-import { createTask } from '../../data/create-records'
-import { createId } from '../../data/writer'
-import { useWriter } from '../../shell'
-import { IconButton, TextField, useAsyncAction, useIsOffline } from '../../ui'
+import { ErrorNotice, IconButton, TextField, useIsOffline } from '../../ui'
 import type { ClosingRecord } from '../closings/use-closing-record'
 import { TaskSheet } from './TaskSheet'
+import { useQuickAdd } from './use-quick-add'
+
+const FAILED_TITLE_MAX_LENGTH = 40
 
 export function QuickAddTask({
   record,
@@ -14,35 +14,30 @@ export function QuickAddTask({
   record: ClosingRecord
   onCreated: (taskId: string) => void
 }): ReactNode {
-  const writer = useWriter()
   const isOffline = useIsOffline()
-  const submission = useAsyncAction()
+  const { addTask, failedTasks, retryFailedTasks } = useQuickAdd(record)
   const [title, setTitle] = useState('')
+  const [titleError, setTitleError] = useState<string>()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const failedTitles = failedTasks.map(
+    (task) => `“${truncateLine(task.title, FAILED_TITLE_MAX_LENGTH)}”`,
+  )
+
+  function changeTitle(text: string): void {
+    setTitle(text)
+    setTitleError(undefined)
+  }
 
   function finishCreation(taskId: string): void {
-    // Keeps whatever the user has typed of the next title while this one was saving.
-    setTitle((currentTitle) =>
-      currentTitle.startsWith(title) ? currentTitle.slice(title.length) : currentTitle,
-    )
+    changeTitle('')
     onCreated(taskId)
   }
 
-  async function addTask(): Promise<void> {
-    if (title.trim() === '') return setIsSheetOpen(true)
-    const taskId = createId(writer)
-    await createTask(
-      writer,
-      record,
-      taskId,
-      parseInput(taskFieldsSchema, {
-        title,
-        assigneeId: writer.user.id,
-        contractDeadline: false,
-        schedule: NO_SCHEDULE,
-      }),
-    )
-    finishCreation(taskId)
+  function submitTitle(): void {
+    if (title.trim() === '') return
+    const { data, error } = taskFieldsSchema.shape.title.safeParse(title)
+    if (error) setTitleError(error.issues[0]?.message)
+    else finishCreation(addTask(data))
   }
 
   return (
@@ -55,9 +50,9 @@ export function QuickAddTask({
         blurOnSubmit={false}
         readOnly={isOffline}
         value={title}
-        error={submission.error ?? undefined}
-        onChangeText={setTitle}
-        onSubmitEditing={() => void submission.run(addTask)}
+        error={titleError}
+        onChangeText={changeTitle}
+        onSubmitEditing={submitTitle}
         trailing={
           <>
             <IconButton
@@ -71,11 +66,17 @@ export function QuickAddTask({
               icon="add"
               label="Add task"
               needsConnection
-              onPress={() => submission.run(addTask)}
+              onPress={title.trim() === '' ? () => setIsSheetOpen(true) : submitTitle}
             />
           </>
         }
       />
+      {failedTasks[0] && (
+        <ErrorNotice
+          message={`Not added: ${formatList(failedTitles)}. ${failedTasks[0].errorMessage}`}
+          action={{ label: 'Retry', onPress: retryFailedTasks }}
+        />
+      )}
       {isSheetOpen && (
         <TaskSheet
           record={record}

@@ -37,7 +37,7 @@ export const TaskRow = memo(function TaskRow({
           onChange={(isDone) => setTaskDone(task, isDone)}
         />
       }
-      trailing={!task.done && <DuePill schedule={task} />}
+      trailing={!task.done && <DuePill task={task} />}
       isHighlighted={isHighlighted}
       onPress={() => onEdit(task)}
     />

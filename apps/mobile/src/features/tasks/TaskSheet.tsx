@@ -8,6 +8,7 @@ import {
 } from '@keyday/shared'
 import type { ReactNode } from 'react'
 import { Controller, FormProvider } from 'react-hook-form'
+import * as z from 'zod'
 import { createTask } from '../../data/create-records'
 import { useCallServer, useNewRecordId, useWriter } from '../../shell'
 import {
@@ -24,7 +25,7 @@ import { isSameSchedule, scheduleFormSchema, toScheduleFormValues } from '../tim
 import { ScheduleFields } from '../timeline/ScheduleFields'
 import { useAssigneeOptions } from './use-assignee-options'
 
-const formSchema = taskFieldsSchema.extend({ schedule: scheduleFormSchema })
+const formSchema = taskFieldsSchema.extend({ schedule: scheduleFormSchema, done: z.boolean() })
 
 interface TaskSheetProps extends RecordSheetProps {
   /** The task as it was when the sheet opened. Without it, the sheet creates a task. */
@@ -46,19 +47,21 @@ export function TaskSheet({
   const callServer = useCallServer()
   const newTaskId = useNewRecordId()
   const closingId = record.closing.id
+  const isDeleted = task !== undefined && !record.tasks.some(({ id }) => id === task.id)
   const assigneeId = task ? task.assigneeId : writer.user.id
   const assigneeOptions = useAssigneeOptions(record.closing, assigneeId)
   const form = useSchemaForm(formSchema, {
     title: task?.title ?? initialTitle,
     assigneeId,
     contractDeadline: task?.contractDeadline ?? false,
+    done: task?.done ?? false,
     schedule: toScheduleFormValues(task ?? initialSchedule),
   })
 
-  const saveTask = form.handleSubmit(async ({ schedule, ...fields }) => {
+  const saveTask = form.handleSubmit(async ({ schedule, done, ...fields }) => {
     if (task) {
       const changes = {
-        ...pickChangedFields(task, fields),
+        ...pickChangedFields(task, { ...fields, done }),
         ...(!isSameSchedule(task, schedule) && { schedule }),
       }
       if (hasFields(changes))
@@ -73,6 +76,8 @@ export function TaskSheet({
   return (
     <FormSheet
       title={task ? 'Edit task' : 'New task'}
+      subtitle={isDeleted ? 'This task was just deleted.' : undefined}
+      isSubmitDisabled={isDeleted}
       submitLabel={task ? 'Save' : 'Add task'}
       isDirty={form.formState.isDirty}
       onSubmit={saveTask}
@@ -80,6 +85,17 @@ export function TaskSheet({
     >
       <FormProvider {...form}>
         <FormTextField name="title" label="Title" autoFocus={!task} />
+        {task && (
+          <Card>
+            <Controller
+              control={form.control}
+              name="done"
+              render={({ field }) => (
+                <CheckRow title="Done" isChecked={field.value} onChange={field.onChange} />
+              )}
+            />
+          </Card>
+        )}
         <ScheduleFields label="Due" dates={record.closing} />
         <FormChoiceField name="assigneeId" label="Assignee" options={assigneeOptions} />
         <Card>

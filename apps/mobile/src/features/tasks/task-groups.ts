@@ -5,6 +5,13 @@ export function groupTasks(tasks: Task[], today: CalendarDate): { title: string;
   const doneTasks = tasks
     .filter(({ done }) => done)
     .sort((left, right) => (right.doneAt ?? 0) - (left.doneAt ?? 0))
+  // Nothing is overdue or upcoming on a closed or cancelled closing.
+  if (tasks.some(({ closingActive }) => !closingActive)) {
+    return [
+      { title: 'Left open', items: openTasks },
+      { title: 'Done', items: doneTasks },
+    ]
+  }
   return [
     { title: 'Overdue', items: openTasks.filter(({ dueDate }) => isOverdue(dueDate, today)) },
     {
