@@ -50,8 +50,12 @@ export const ClosingCard = memo(function ClosingCard({
     >
       <HStack style={styles.heading}>
         <View style={layoutStyles.fill}>
-          <Text weight="700">{street}</Text>
-          <DetailText>{joinDetails(locality, formatPrice(closing.purchasePriceCents))}</DetailText>
+          <Text weight="700" numberOfLines={2}>
+            {street}
+          </Text>
+          <DetailText numberOfLines={2}>
+            {joinDetails(locality, formatPrice(closing.purchasePriceCents))}
+          </DetailText>
         </View>
         <StatusPill status={closing.status} />
       </HStack>

@@ -2,6 +2,7 @@ import {
   canManageClosing,
   type ClosingStatus,
   describeManagers,
+  extractChecklistItems,
   getClosingPath,
   getStatusChangeError,
   getStreet,
@@ -9,26 +10,33 @@ import {
 } from '@keyday/shared'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
-import { openTab, useActiveSession, useCallServer, useShareLink } from '../../shell'
+import { useActiveSession, useCallServer, useShareLink } from '../../shell'
 import { ConfirmSheet, type IconName, MenuItem, MenuSheet, Notice, useToday } from '../../ui'
 import { SaveChecklistSheet } from '../checklists/SaveChecklistSheet'
 import { describeDeletion, describeOpenItems } from './closing-summary'
 import type { RecordSheetProps } from './use-closing-record'
+import { useExitClosing } from './use-exit-closing'
 
-const STATUS_ACTIONS: Record<ClosingStatus, { icon: IconName; label: string; message: string }> = {
+const STATUS_ACTIONS: Record<
+  ClosingStatus,
+  { icon: IconName; label: string; question: string; message: string }
+> = {
   closed: {
     icon: 'done',
     label: 'Mark closed',
+    question: 'Mark this closing closed?',
     message: 'It leaves Today and moves to Closed. A coordinator or the owner can reopen it.',
   },
   cancelled: {
     icon: 'cancel',
     label: 'Mark cancelled',
+    question: 'Mark this closing cancelled?',
     message: 'It leaves Today and moves to Cancelled. A coordinator or the owner can reopen it.',
   },
   active: {
     icon: 'undo',
     label: 'Reopen',
+    question: 'Reopen this closing?',
     message: 'Its open dates, tasks and documents return to Today.',
   },
 }
@@ -39,11 +47,11 @@ function StatusSheet({
   onClose,
 }: RecordSheetProps & { status: ClosingStatus }): ReactNode {
   const callServer = useCallServer()
-  const { label, message } = STATUS_ACTIONS[status]
+  const { label, question, message } = STATUS_ACTIONS[status]
   const openItems = describeOpenItems(record)
   return (
     <ConfirmSheet
-      title={`${label}?`}
+      title={question}
       message={message}
       submitLabel={label}
       cancelLabel="Not now"
@@ -57,17 +65,24 @@ function StatusSheet({
 
 function DeleteSheet({ record, onClose }: RecordSheetProps): ReactNode {
   const callServer = useCallServer()
+  const exitClosing = useExitClosing()
+  const street = getStreet(record.closing.address)
 
-  async function deleteClosing(): Promise<void> {
-    await callServer('deleteClosing', { closingId: record.closing.id }).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'not-found')) throw error
+  function deleteClosing(): Promise<void> {
+    return exitClosing({
+      run: () =>
+        callServer('deleteClosing', { closingId: record.closing.id }).catch((error: unknown) => {
+          if (!hasErrorCode(error, 'not-found')) throw error
+        }),
+      pendingMessage: `Deleting ${street}…`,
+      successMessage: `Deleted ${street}`,
+      failureMessage: `Couldn't delete ${street}.`,
     })
-    openTab('/closings')
   }
 
   return (
     <ConfirmSheet
-      title={`Delete ${getStreet(record.closing.address)}?`}
+      title={`Delete ${street}?`}
       message={describeDeletion(record)}
       submitLabel="Delete closing"
       isDestructive
@@ -85,6 +100,7 @@ export function ClosingMenu({ record, onClose }: RecordSheetProps): ReactNode {
   const { closing } = record
   const path = getClosingPath(closing.id)
   const canDelete = canManageClosing(user, closing)
+  const hasChecklistItems = extractChecklistItems(record).length > 0
   const nextStatuses: ClosingStatus[] =
     closing.status === 'active' ? ['closed', 'cancelled'] : ['active']
 
@@ -117,6 +133,8 @@ export function ClosingMenu({ record, onClose }: RecordSheetProps): ReactNode {
       <MenuItem
         icon="save"
         label="Save as a checklist"
+        detail={hasChecklistItems ? null : 'Add a task or a document request first.'}
+        disabled={!hasChecklistItems}
         needsConnection
         onPress={() => setStep('saveChecklist')}
       />

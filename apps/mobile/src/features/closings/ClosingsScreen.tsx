@@ -110,7 +110,7 @@ export function ClosingsScreen(): ReactNode {
         renderItem={(closing) => (
           <ClosingCard
             closing={closing}
-            isSelected={pathname.startsWith(getClosingPath(closing.id))}
+            isSelected={`${pathname}/`.startsWith(`${getClosingPath(closing.id)}/`)}
           />
         )}
         onEndReached={loadMore}

@@ -6,20 +6,24 @@ import {
   splitWords,
 } from '@keyday/shared'
 
-const STREET_ABBREVIATIONS: Record<string, string> = {
-  street: 'st',
-  avenue: 'ave',
-  road: 'rd',
-  drive: 'dr',
-  lane: 'ln',
-  court: 'ct',
-  boulevard: 'blvd',
-  cove: 'cv',
-  circle: 'cir',
-  place: 'pl',
-  trail: 'trl',
-  parkway: 'pkwy',
-  highway: 'hwy',
+const STREET_SUFFIXES = new Map([
+  ['st', 'street'],
+  ['ave', 'avenue'],
+  ['rd', 'road'],
+  ['dr', 'drive'],
+  ['ln', 'lane'],
+  ['ct', 'court'],
+  ['blvd', 'boulevard'],
+  ['cv', 'cove'],
+  ['cir', 'circle'],
+  ['pl', 'place'],
+  ['trl', 'trail'],
+  ['pkwy', 'parkway'],
+  ['hwy', 'highway'],
+])
+
+function expandSuffix(word: string): string {
+  return STREET_SUFFIXES.get(word) ?? word
 }
 
 export function sortByNextKeyDate(closings: Closing[]): Closing[] {
@@ -32,16 +36,11 @@ export function sortByNextKeyDate(closings: Closing[]): Closing[] {
 /** Returns 0 if `term` does not occur in `address`. Matches in the street score highest. */
 function scoreTerm(term: string, address: string): number {
   const streetWords = splitWords(getStreet(address))
+  const expandedWords = streetWords.map(expandSuffix)
   const addressWords = splitWords(address)
   if (streetWords[0] === term) return 5
-  if (
-    streetWords.some(
-      (word) =>
-        word === term || word === STREET_ABBREVIATIONS[term] || STREET_ABBREVIATIONS[word] === term,
-    )
-  )
-    return 4
-  if (streetWords.some((word) => word.startsWith(term))) return 3
+  if (expandedWords.includes(expandSuffix(term))) return 4
+  if ([...streetWords, ...expandedWords].some((word) => word.startsWith(term))) return 3
   if (addressWords.some((word) => word.startsWith(term))) return 2
   return addressWords.some((word) => word.includes(term)) ? 1 : 0
 }
