@@ -8,63 +8,110 @@ import {
   PARTY_ROLE_LABELS,
 } from '@keyday/shared'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useInlineAction } from '../../shell'
-import { DetailText, IconButton, type IconName, Row, useNow } from '../../ui'
+import { RADIUS, TOUCH_TARGET } from '../../theme/tokens'
+import {
+  DetailText,
+  Icon,
+  IconButton,
+  type IconName,
+  layoutStyles,
+  Row,
+  Touchable,
+  useNow,
+} from '../../ui'
 import { openContactUrl } from './open-contact-url'
 
-function ContactButton({
-  icon,
-  label,
-  url,
-}: {
+interface ContactLinkProps {
   icon: IconName
   label: string
-  url: string
-}): ReactNode {
-  const runInline = useInlineAction()
+  accessibilityLabel: string
+  onPress: () => void
+}
+
+function ContactLink({ icon, label, accessibilityLabel, onPress }: ContactLinkProps): ReactNode {
   return (
-    <IconButton
-      variant="tinted"
-      icon={icon}
-      label={label}
-      onPress={() => runInline(() => openContactUrl(url))}
-    />
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[layoutStyles.row, styles.link]}
+    >
+      <Icon name={icon} color="accent" size={16} />
+      <DetailText color="accent" weight="500" numberOfLines={1} style={layoutStyles.shrink}>
+        {label}
+      </DetailText>
+    </Touchable>
   )
 }
 
-export function PartyRow({
-  party,
-  isHighlighted,
-  onEdit,
-}: {
+interface PartyRowProps {
   party: Party
   isHighlighted: boolean
   onEdit: (party: Party) => void
-}): ReactNode {
+}
+
+export function PartyRow({ party, isHighlighted, onEdit }: PartyRowProps): ReactNode {
+  const runInline = useInlineAction()
   const { name, role, email, phone } = party
+  const hasContactDetails = phone !== null || email !== null
   const isRecentlyChanged = hasRecentContactChange(party, useNow())
+  const openUrl = (url: string): void => runInline(() => openContactUrl(url))
   return (
-    <Row
-      title={name}
-      detail={joinDetails(PARTY_ROLE_LABELS[role], phone, !phone && !email && 'No contact details')}
-      trailingControl={
-        <>
+    <>
+      <Row
+        title={name}
+        detail={joinDetails(PARTY_ROLE_LABELS[role], !hasContactDetails && 'No contact details')}
+        trailingControl={
+          <>
+            {phone !== null && (
+              <IconButton
+                variant="tinted"
+                icon="message"
+                label={`Text ${name}`}
+                onPress={() => openUrl(buildSmsUrl([phone]))}
+              />
+            )}
+            <IconButton
+              icon="edit"
+              label={`Edit ${name}`}
+              needsConnection
+              onPress={() => onEdit(party)}
+            />
+          </>
+        }
+        isHighlighted={isHighlighted}
+      >
+        {isRecentlyChanged && (
+          <DetailText color="soon">Contact details changed recently</DetailText>
+        )}
+      </Row>
+      {hasContactDetails && (
+        <View style={[layoutStyles.row, layoutStyles.wrap, styles.contacts]}>
           {phone !== null && (
-            <ContactButton icon="phone" label={`Call ${name}`} url={buildCallUrl(phone)} />
-          )}
-          {phone !== null && (
-            <ContactButton icon="message" label={`Text ${name}`} url={buildSmsUrl([phone])} />
+            <ContactLink
+              icon="phone"
+              label={phone}
+              accessibilityLabel={`Call ${name} at ${phone}`}
+              onPress={() => openUrl(buildCallUrl(phone))}
+            />
           )}
           {email !== null && (
-            <ContactButton icon="mail" label={`Email ${name}`} url={buildEmailUrl([email])} />
+            <ContactLink
+              icon="mail"
+              label={email}
+              accessibilityLabel={`Email ${name} at ${email}`}
+              onPress={() => openUrl(buildEmailUrl([email]))}
+            />
           )}
-        </>
-      }
-      isHighlighted={isHighlighted}
-      onPress={() => onEdit(party)}
-    >
-      {email !== null && <DetailText numberOfLines={1}>{email}</DetailText>}
-      {isRecentlyChanged && <DetailText color="soon">Contact details changed recently</DetailText>}
-    </Row>
+        </View>
+      )}
+    </>
   )
 }
+
+const styles = StyleSheet.create({
+  // The links' touch targets overlap the row's bottom padding.
+  contacts: { marginTop: -9, paddingHorizontal: 12, columnGap: 14 },
+  link: { minHeight: TOUCH_TARGET, maxWidth: '100%', gap: 6, borderRadius: RADIUS.control },
+})

@@ -12,7 +12,6 @@ import { createParty } from '../../data/create-records'
 import { queryRecentParties } from '../../data/queries'
 import { useActiveSession, useCallServer, useNewRecordId, useQuery, useWriter } from '../../shell'
 import {
-  Card,
   createOptions,
   DeleteButton,
   FormChoiceField,
@@ -21,6 +20,7 @@ import {
   FormTextField,
   IconTile,
   Row,
+  Section,
   useNow,
   useSchemaForm,
 } from '../../ui'
@@ -45,7 +45,7 @@ function PartySuggestions({ existingParties }: { existingParties: Party[] }): Re
   const suggestions = isHidden ? [] : suggestParties(records ?? [], existingParties, name, now)
   if (suggestions.length === 0) return null
   return (
-    <Card>
+    <Section title="From your other closings">
       {suggestions.map((party) => (
         <Row
           key={party.id}
@@ -55,7 +55,7 @@ function PartySuggestions({ existingParties }: { existingParties: Party[] }): Re
           onPress={() => reset(toPartyFormValues(party, role), { keepDefaultValues: true })}
         />
       ))}
-    </Card>
+    </Section>
   )
 }
 
@@ -81,6 +81,7 @@ export function PartySheet({
     onReachable ? reachablePartyFormSchema : partyFormSchema,
     toPartyFormValues(party, defaultRole),
   )
+  const isDeleted = party !== undefined && !record.parties.some(({ id }) => id === party.id)
   const ids = { closingId: record.closing.id, partyId: party?.id ?? newPartyId }
 
   const saveParty = form.handleSubmit(async (fields) => {
@@ -95,7 +96,12 @@ export function PartySheet({
   return (
     <FormSheet
       title={party ? 'Edit party' : 'New party'}
-      subtitle={onReachable && 'The draft needs an email or a phone number.'}
+      isSubmitDisabled={isDeleted}
+      subtitle={
+        isDeleted
+          ? 'This party was just removed.'
+          : onReachable && 'The draft needs an email or a phone number.'
+      }
       submitLabel={party ? 'Save' : 'Add party'}
       isDirty={form.formState.isDirty}
       onSubmit={saveParty}

@@ -1,7 +1,7 @@
 import {
   canManageClosing,
   describeManagers,
-  formatCount,
+  getStreet,
   joinDetails,
   type User,
   USER_ROLE_LABELS,
@@ -24,6 +24,8 @@ import {
   toggleValue,
 } from '../../ui'
 import type { ClosingRecord, RecordSheetProps } from '../closings/use-closing-record'
+import { useExitClosing } from '../closings/use-exit-closing'
+import { describeMemberRemoval } from './describe-member-removal'
 
 function AddMembersSheet({ record: { closing }, onClose }: RecordSheetProps): ReactNode {
   const callServer = useCallServer()
@@ -66,31 +68,33 @@ function RemoveMemberSheet({
   member,
   onClose,
 }: RecordSheetProps & { member: User }): ReactNode {
+  const { user } = useActiveSession()
   const callServer = useCallServer()
-  const openTaskCount = record.tasks.filter(
-    ({ done, assigneeId }) => !done && assigneeId === member.id,
-  ).length
-  const access =
-    member.role === 'owner'
-      ? 'As the workspace owner, they can still see this closing.'
-      : 'They lose access to this closing at once.'
+  const exitClosing = useExitClosing()
+  const { id: closingId, address } = record.closing
+  const street = getStreet(address)
+  const isSelf = member.id === user.id
+
+  function removeMember(): Promise<void> {
+    return callServer('updateTeam', { closingId, addUserIds: [], removeUserIds: [member.id] })
+  }
+
+  function leaveClosing(): Promise<void> {
+    return exitClosing({
+      run: removeMember,
+      pendingMessage: `Leaving ${street}…`,
+      successMessage: `You left ${street}`,
+      failureMessage: `Couldn't leave ${street}.`,
+    })
+  }
+
   return (
     <ConfirmSheet
-      title={`Remove ${member.name}?`}
-      message={
-        openTaskCount > 0
-          ? `${access} Their ${formatCount(openTaskCount, 'open task')} will become unassigned.`
-          : access
-      }
-      submitLabel="Remove from team"
+      title={isSelf ? 'Leave the team?' : `Remove ${member.name}?`}
+      message={describeMemberRemoval(member, record.tasks, isSelf)}
+      submitLabel={isSelf ? 'Leave team' : 'Remove from team'}
       isDestructive
-      onConfirm={() =>
-        callServer('updateTeam', {
-          closingId: record.closing.id,
-          addUserIds: [],
-          removeUserIds: [member.id],
-        })
-      }
+      onConfirm={isSelf && user.role !== 'owner' ? leaveClosing : removeMember}
       onClose={onClose}
     />
   )
