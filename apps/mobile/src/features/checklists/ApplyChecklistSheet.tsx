@@ -1,5 +1,6 @@
 import {
   canEditHolidays,
+  type ChecklistItem,
   CONTRACT_FORMS,
   formatCount,
   getChecklistKey,
@@ -34,8 +35,9 @@ export function ApplyChecklistSheet({ record, onClose }: RecordSheetProps): Reac
   const changesHolidays = holidays !== closing.holidays
   const isForbidden = changesHolidays && !canEditHolidays(user.role)
   const existingKeys = getExistingChecklistKeys(record)
-  const newItemCount =
-    picker.selection?.items.filter((item) => !existingKeys.has(getChecklistKey(item))).length ?? 0
+  const isExisting = (item: ChecklistItem): boolean => existingKeys.has(getChecklistKey(item))
+  const existingItemCount = picker.preview.items.filter(isExisting).length
+  const newItemCount = picker.selection?.items.filter((item) => !isExisting(item)).length ?? 0
 
   async function applyChecklist(): Promise<void> {
     if (!picker.selection) return
@@ -69,7 +71,7 @@ export function ApplyChecklistSheet({ record, onClose }: RecordSheetProps): Reac
     <FormSheet
       title="Add a checklist"
       subtitle="The contract governs. You can edit every date later."
-      submitLabel={`Add ${formatCount(newItemCount, 'item')}`}
+      submitLabel={newItemCount > 0 ? `Add ${formatCount(newItemCount, 'item')}` : 'Nothing to add'}
       isSubmitDisabled={newItemCount === 0 || isForbidden}
       onSubmit={submitChoice}
       onClose={onClose}
@@ -80,6 +82,13 @@ export function ApplyChecklistSheet({ record, onClose }: RecordSheetProps): Reac
           tone={isForbidden ? 'soon' : 'info'}
           icon="calendar"
           message={`This contract switches the closing to ${HOLIDAY_CALENDAR_LABELS[holidays]} holidays.${isForbidden ? ' Only an agent, a coordinator or the owner can do that.' : ''}`}
+        />
+      )}
+      {existingItemCount > 0 && (
+        <Notice
+          tone="neutral"
+          icon="check"
+          message={`This closing already has ${formatCount(existingItemCount, 'item')} from this checklist.`}
         />
       )}
       <ChecklistPreview

@@ -20,6 +20,7 @@ export interface ItemSelection {
 interface ChecklistPreviewProps extends ItemSelection {
   /** If given, each item shows the due date that it would get. */
   dates?: ClosingDates
+  /** Items with these keys are omitted. */
   existingKeys?: Set<string>
 }
 
@@ -44,7 +45,6 @@ export function ChecklistPreview({
   function renderItem(item: ChecklistItem): ReactNode {
     const index = items.indexOf(item)
     const schedule = dates && scheduleChecklistItem(item, dates)
-    const isExisting = existingKeys?.has(getChecklistKey(item)) ?? false
     const detail = joinDetails(
       item.requestedFromRole && PARTY_ROLE_LABELS[item.requestedFromRole],
       describeAnchor(schedule ?? item),
@@ -53,21 +53,21 @@ export function ChecklistPreview({
       <CheckRow
         key={index}
         title={item.title}
-        detail={isExisting ? 'Already on this closing' : detail}
+        detail={detail}
         trailing={
-          schedule?.dueDate && !isExisting ? (
+          schedule?.dueDate ? (
             <DetailText>{formatShortDate(schedule.dueDate, today)}</DetailText>
           ) : null
         }
-        disabled={isExisting}
-        isChecked={!isExisting && !excludedIndexes.includes(index)}
+        isChecked={!excludedIndexes.includes(index)}
         onChange={(isChecked) => onExcludedChange(toggleValue(excludedIndexes, index, !isChecked))}
       />
     )
   }
 
+  const newItems = items.filter((item) => !existingKeys?.has(getChecklistKey(item)))
   return GROUPS.map(({ title, includes }) => {
-    const groupItems = items.filter(includes)
+    const groupItems = newItems.filter(includes)
     return (
       groupItems.length > 0 && (
         <Section key={title} title={title} count={groupItems.length}>

@@ -1,4 +1,10 @@
-import { type Checklist, checklistSchema, type SavedChecklist } from '@keyday/shared'
+import {
+  type Checklist,
+  checklistSchema,
+  hasFields,
+  pickChangedFields,
+  type SavedChecklist,
+} from '@keyday/shared'
 import { useMemo, useState } from 'react'
 import { querySavedChecklists } from '../../data/queries'
 import { useActiveSession, useQuery } from '../../shell'
@@ -31,6 +37,7 @@ export function useChecklistPicker(
   return {
     choice,
     changeChoice(changes) {
+      if (!hasFields(pickChangedFields(choice, changes))) return
       setChoice({ ...choice, ...changes })
       setExcludedIndexes([])
       onChoiceChange?.(changes)

@@ -1,7 +1,6 @@
 import {
   CLOSING_STATUS_LABELS,
   type ClosingFields,
-  KeydayError,
   listDateOrderWarnings,
   SIDE_LABELS,
 } from '@keyday/shared'
@@ -21,7 +20,7 @@ import {
   useAsyncAction,
   VStack,
 } from '../../ui'
-import type { ClosingFormValues } from './closing-form-schema'
+import { type ClosingFormValues, describeInvalidFields } from './closing-form-schema'
 import { KeyDateFields } from './KeyDateFields'
 import { useFormDates } from './use-form-dates'
 
@@ -50,9 +49,7 @@ export function ClosingForm({
   onLeave,
 }: ClosingFormProps): ReactNode {
   const submission = useAsyncAction()
-  const submitForm = form.handleSubmit(onSubmit, () => {
-    throw new KeydayError('invalid-argument', 'Some fields need a correction.')
-  })
+  const submitForm = form.handleSubmit(onSubmit)
   // Leaves in an effect, after the render that turns the unsaved-changes guard off.
   const leaveScreen = useEffectEvent(onLeave)
   useEffect(() => {
@@ -84,7 +81,9 @@ export function ClosingForm({
       </ScrollBody>
       <ScreenFooter>
         <DateOrderWarning />
-        <ErrorNotice message={submission.error} />
+        <ErrorNotice
+          message={describeInvalidFields(Object.keys(form.formState.errors)) ?? submission.error}
+        />
         <Button
           label="Save"
           needsConnection

@@ -1,7 +1,9 @@
 import {
   type ClosingFields,
   closingFieldsSchema,
+  formatList,
   formatPrice,
+  KEY_DATES,
   parsePriceCents,
 } from '@keyday/shared'
 import * as z from 'zod'
@@ -42,4 +44,18 @@ export const EMPTY_CLOSING_FORM: ClosingFormValues = {
 export function toClosingFormValues(closing: ClosingFields): ClosingFormValues {
   const { purchasePriceCents, ...fields } = closingFieldsSchema.parse(closing)
   return { ...fields, price: formatPrice(purchasePriceCents) }
+}
+
+const TYPED_FIELDS = [
+  { field: 'address', label: 'Property address' },
+  { field: 'price', label: 'Purchase price' },
+  ...Object.values(KEY_DATES),
+]
+
+/** Names `invalidFields` in form order, because their own messages may be scrolled out of view. */
+export function describeInvalidFields(invalidFields: string[]): string | null {
+  const labels = TYPED_FIELDS.filter(({ field }) => invalidFields.includes(field)).map(
+    ({ label }) => label,
+  )
+  return labels.length > 0 ? `Check ${formatList(labels)} above.` : null
 }

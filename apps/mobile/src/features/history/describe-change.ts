@@ -32,6 +32,9 @@ const FIELD_LABELS: Record<string, string> = {
   draftTo: 'To',
 }
 
+const EMPTY_VALUE_LABELS: Record<string, string> = { assigneeId: 'unassigned', dueDate: 'no date' }
+const FREE_TEXT_FIELDS = ['address', 'title', 'name']
+
 export function isKeyDateField(field: string): boolean {
   return Object.values(KEY_DATES).some((keyDate) => keyDate.field === field)
 }
@@ -41,7 +44,7 @@ export function formatHistoryValue(
   value: HistoryValue,
   context: HistoryContext,
 ): string {
-  if (value === null) return 'none'
+  if (value === null) return EMPTY_VALUE_LABELS[field] ?? 'none'
   if (typeof value === 'boolean') return value ? 'yes' : 'no'
   if (typeof value === 'number') {
     if (field === 'purchasePriceCents') return formatPrice(value) || 'none'
@@ -78,5 +81,7 @@ export function describeChange(
 ): string {
   const label = itemLabel ?? FIELD_LABELS[field] ?? capitalizeFirst(field)
   if (!showsTransition) return `${label}: ${formatHistoryValue(field, to ?? from, context)}`
+  // Between two right-to-left values, an arrow would point from the new value to the old one.
+  if (FREE_TEXT_FIELDS.includes(field)) return `${label}: from “${from}” to “${to}”`
   return `${label}: ${formatHistoryValue(field, from, context)} → ${formatHistoryValue(field, to, context)}`
 }

@@ -1,4 +1,4 @@
-import type { HistoryAction, HistoryChange, HistoryEntry } from '@keyday/shared'
+import type { ClosingStatus, HistoryAction, HistoryChange, HistoryEntry } from '@keyday/shared'
 import {
   describeChange,
   formatHistoryValue,
@@ -23,6 +23,12 @@ const ACTION_VERBS: Record<HistoryAction, string> = {
   fileRemoved: 'Deleted the file for',
 }
 
+const STATUS_TITLES: Record<ClosingStatus, string> = {
+  active: 'Reopened the closing',
+  closed: 'Marked the closing closed',
+  cancelled: 'Marked the closing cancelled',
+}
+
 function describeSubject({ subject, label }: HistoryEntry): string {
   if (subject === 'closing') return 'the closing'
   if (subject === 'keyDate') return label
@@ -42,6 +48,13 @@ function describeDateChange(
     : `${label}: moved from ${fromText} to ${toText}`
 }
 
+function describeAction(entry: HistoryEntry): string {
+  const statusChange = entry.changes.find(({ field }) => field === 'status')
+  if (entry.subject === 'closing' && statusChange)
+    return STATUS_TITLES[statusChange.to as ClosingStatus]
+  return `${ACTION_VERBS[entry.action]} ${describeSubject(entry)}`
+}
+
 export function describeEntry(
   entry: HistoryEntry,
   context: HistoryContext,
@@ -50,7 +63,7 @@ export function describeEntry(
   return {
     title: dateChange
       ? describeDateChange(entry.label, dateChange, context)
-      : `${ACTION_VERBS[entry.action]} ${describeSubject(entry)}`,
+      : describeAction(entry),
     lines: entry.changes
       .filter((change) => change !== dateChange)
       .map((change) =>
