@@ -18,6 +18,7 @@ async function renderPhoto(uri: string, format: SaveFormat): Promise<string> {
   let image = await context.renderAsync()
   if (Math.max(image.width, image.height) > LIMITS.cameraImagePixels) {
     const longSide = image.width >= image.height ? 'width' : 'height'
+    image.release()
     image = await context.resize({ [longSide]: LIMITS.cameraImagePixels }).renderAsync()
   }
   const result = await image.saveAsync({ format, compress: JPEG_QUALITY })

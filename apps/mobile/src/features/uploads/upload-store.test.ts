@@ -38,6 +38,10 @@ function retryUpload() {
   return store.runUpload(store.getState()[0])
 }
 
+function buildDiscardCall(fileKey) {
+  return ['discardUnattachedFile', { closingId: 'closing', fileKey }]
+}
+
 /** Keeps the next call of `mock` pending, and returns a function that resolves it. */
 function holdNextCall(mock) {
   let resolveCall
@@ -100,24 +104,16 @@ describe('a failed upload', () => {
     expect(store.getState()).toEqual([])
   })
 
-  it('removes a file that the server refuses', async () => {
+  it('shows a refusal', async () => {
     callServer.mockRejectedValueOnce(REFUSAL)
-    await startUpload()
-    expect(fileStore.remove).toHaveBeenCalledExactlyOnceWith(FILE_KEY)
-  })
-
-  it('shows the refusal even if the file cannot be removed', async () => {
-    callServer.mockRejectedValueOnce(REFUSAL)
-    fileStore.remove.mockRejectedValueOnce(new Error('ECONNRESET'))
     await startUpload()
     expect(store.getState()).toMatchObject([{ status: 'refused', error: REFUSAL.message }])
   })
 
-  it('keeps a file that is refused after a lost response, because it may be attached', async () => {
-    callServer.mockRejectedValueOnce(NETWORK_ERROR).mockRejectedValueOnce(REFUSAL)
+  it('lets the server decide about a refused file, because a resent call may have attached it', async () => {
+    callServer.mockRejectedValueOnce(REFUSAL)
     await startUpload()
-    await retryUpload()
-    expect(store.getState()).toMatchObject([{ status: 'refused' }])
+    expect(callServer.mock.lastCall).toEqual(buildDiscardCall(FILE_KEY))
     expect(fileStore.remove).not.toHaveBeenCalled()
   })
 })
@@ -131,18 +127,17 @@ describe('a cancelled upload', () => {
     expect(store.getState()).toEqual([])
   })
 
-  it('removes a file that `put` stored despite the abort', async () => {
+  it('discards a file that `put` stored despite the abort', async () => {
     const resolvePut = holdNextCall(fileStore.put)
     await startUpload()
     await cancelUpload()
     await resolvePut(FILE_KEY)
-    expect(fileStore.remove).toHaveBeenCalledExactlyOnceWith(FILE_KEY)
-    expect(callServer).not.toHaveBeenCalled()
+    expect(callServer.mock.calls).toEqual([buildDiscardCall(FILE_KEY)])
   })
 
-  it('queues a file that cannot be removed', async () => {
+  it('queues a stored file while the server is unreachable', async () => {
     const resolvePut = holdNextCall(fileStore.put)
-    fileStore.remove.mockRejectedValueOnce(new Error('ECONNRESET'))
+    callServer.mockRejectedValueOnce(NETWORK_ERROR)
     await startUpload()
     await cancelUpload()
     await resolvePut(FILE_KEY)
@@ -153,10 +148,7 @@ describe('a cancelled upload', () => {
     callServer.mockRejectedValueOnce(NETWORK_ERROR)
     await startUpload()
     await cancelUpload()
-    expect(callServer).toHaveBeenLastCalledWith('discardUnattachedFile', {
-      closingId: 'closing',
-      fileKey: FILE_KEY,
-    })
+    expect(callServer.mock.lastCall).toEqual(buildDiscardCall(FILE_KEY))
     expect(fileStore.remove).not.toHaveBeenCalled()
   })
 
@@ -165,8 +157,10 @@ describe('a cancelled upload', () => {
     await startUpload()
     await startUpload()
     await resolveFirstPut('closing/first.pdf')
-    expect(callServer).toHaveBeenCalledOnce()
-    expect(fileStore.remove).toHaveBeenCalledExactlyOnceWith('closing/first.pdf')
+    expect(callServer.mock.calls).toMatchObject([
+      ['attachFile', { file: { fileKey: FILE_KEY } }],
+      buildDiscardCall('closing/first.pdf'),
+    ])
   })
 })
 

@@ -58,7 +58,7 @@ export class UploadStore extends Store<Upload[]> {
   async runUpload(upload: Upload): Promise<void> {
     try {
       const fileKey = upload.storedKey ?? (await this.sendFile(upload))
-      if (upload.controller.signal.aborted) return await this.removeUnattachedFile(fileKey)
+      if (upload.controller.signal.aborted) return await this.abandonFile(fileKey)
       await this.attachFile(upload, fileKey)
       this.removeUpload(upload)
     } catch (error) {
@@ -73,9 +73,7 @@ export class UploadStore extends Store<Upload[]> {
     upload.controller.abort()
     this.removeUpload(upload)
     if (upload.storedKey === null || upload.status === 'attaching') return
-    void this.dependencies.unconfirmedFiles
-      .addKey(upload.storedKey, Date.now())
-      .then(() => this.discardAbandonedFiles())
+    void this.abandonFile(upload.storedKey)
   }
 
   removeUpload({ controller }: Upload): void {
@@ -111,7 +109,6 @@ export class UploadStore extends Store<Upload[]> {
   private async attachFile(upload: Upload, fileKey: string): Promise<void> {
     const { callServer, unconfirmedFiles } = this.dependencies
     const { target, file } = upload
-    const isFirstAttempt = upload.storedKey === null
     this.updateUpload(upload, {
       status: 'attaching',
       storedKey: fileKey,
@@ -128,23 +125,16 @@ export class UploadStore extends Store<Upload[]> {
         newDocumentName: target.isNew ? target.name : null,
       })
     } catch (error) {
-      // After a lost response the file may be attached, so only a first refusal proves that it is not.
-      if (isFirstAttempt && !hasErrorCode(error, 'unavailable'))
-        await this.removeUnattachedFile(fileKey)
+      if (!hasErrorCode(error, 'unavailable')) void this.abandonFile(fileKey)
       throw error
     }
     await unconfirmedFiles.removeKey(fileKey)
   }
 
-  /** If the removal fails, the key is left for `discardAbandonedFiles`. */
-  private async removeUnattachedFile(fileKey: string): Promise<void> {
-    const { fileStore, unconfirmedFiles } = this.dependencies
-    try {
-      await fileStore.remove(fileKey)
-      await unconfirmedFiles.removeKey(fileKey)
-    } catch {
-      await unconfirmedFiles.addKey(fileKey, Date.now())
-    }
+  /** Never removes the file directly, because an earlier copy of the call may have attached it. */
+  private async abandonFile(fileKey: string): Promise<void> {
+    await this.dependencies.unconfirmedFiles.addKey(fileKey, Date.now())
+    await this.discardAbandonedFiles()
   }
 
   private updateUpload({ controller }: Upload, changes: Partial<Upload>): void {
