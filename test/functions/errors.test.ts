@@ -3,13 +3,17 @@ import { expect, test, vi } from 'vitest'
 import { buildLogEntry, logFailure } from '../../apps/functions/src/log-failure'
 import { createTestWorkspace } from '../support/workspace'
 import { callInProcess, getResultCode } from './support/call'
+import { setClock } from './support/clock'
 import { stubFailureLog } from './support/failure-log'
+import { NOW } from './support/test-closing'
 import { createPopulatedClosing, INPUT_BUILDERS } from './support/valid-inputs'
 
 stubFailureLog()
 
 const workspace = await createTestWorkspace()
 const closing = await createPopulatedClosing(workspace)
+
+const CONTENTION_ERROR = Object.assign(new Error('Lock timeout'), { code: GrpcStatus.ABORTED })
 
 async function callWithFields(name, fields) {
   const input = { ...(await INPUT_BUILDERS[name](closing)), ...fields }
@@ -63,6 +67,24 @@ test('a transaction that contention closed during a read is run again', async ()
   await callWithFields('updateTask', {})
 
   expect((await closing.readChild('tasks', 'utilities')).done).toBe(true)
+})
+
+test("a transaction is run again after contention has used up the SDK's attempts", async () => {
+  vi.spyOn(getFirestore(), 'runTransaction').mockRejectedValueOnce(CONTENTION_ERROR)
+
+  await callWithFields('updateTask', { changes: { title: 'Read the meters' } })
+
+  expect((await closing.readChild('tasks', 'utilities')).title).toBe('Read the meters')
+})
+
+test('contention that lasts 35 seconds is returned as a retryable error', async () => {
+  setClock(NOW)
+  vi.spyOn(getFirestore(), 'runTransaction').mockImplementationOnce(() => {
+    vi.setSystemTime(NOW + 35_000)
+    return Promise.reject(CONTENTION_ERROR)
+  })
+
+  expect(await getResultCode(callWithFields('updateTask', {}))).toBe('unavailable')
 })
 
 test('an unexpected failure is logged, and returned as a generic retryable error', async () => {

@@ -9,11 +9,14 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore'
 
+/** Leaves time for a last round of attempts before a call's 60-second timeout. */
+const CONTENTION_RETRY_WINDOW_MS = 35_000
+
 /**
- * Runs a transaction that is retried on contention. A read in a transaction that contention has
- * aborted can fail with `INVALID_ARGUMENT`, so that error is mapped to `ABORTED`, which the SDK retries.
+ * Runs the SDK's five attempts. A read in a transaction that contention has aborted can fail with
+ * `INVALID_ARGUMENT`, so that error is mapped to `ABORTED`, which the SDK retries.
  */
-export function runTransaction<Result>(
+function runAttemptRound<Result>(
   runAttempt: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return getFirestore().runTransaction((transaction) =>
@@ -24,6 +27,24 @@ export function runTransaction<Result>(
       throw error
     }),
   )
+}
+
+/**
+ * Runs a transaction that is retried on contention. One that locks a whole closing can lose five
+ * times in a row. A new round resets the SDK's backoff, which a higher `maxAttempts` would not.
+ */
+export async function runTransaction<Result>(
+  runAttempt: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const deadline = Date.now() + CONTENTION_RETRY_WINDOW_MS
+  while (true) {
+    try {
+      return await runAttemptRound(runAttempt)
+    } catch (error) {
+      const isContention = (error as { code?: unknown }).code === GrpcStatus.ABORTED
+      if (!isContention || Date.now() >= deadline) throw error
+    }
+  }
 }
 
 export function getUserRef(userId: string): DocumentReference {
