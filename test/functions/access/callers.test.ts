@@ -47,6 +47,8 @@ const CODE_OVERRIDES = {
   moveDates: { titleOfficer: DENIED },
   setDateMet: { titleOfficer: DENIED },
   confirmFunding: { creator: DENIED, teammate: DENIED },
+  // abandoned-uploads.test.ts makes this call after the removal.
+  discardUnattachedFile: { removedMember: 'ok' },
   updateAccount: { otherWorkspaceOwner: 'not-found' },
 }
 

@@ -1,5 +1,6 @@
 import {
   canManageClosing,
+  canViewClosing,
   type ClosingDocument,
   describeManagers,
   KeydayError,
@@ -7,10 +8,11 @@ import {
 import { getFirestore } from 'firebase-admin/firestore'
 import { defineCallable } from '../callable/define-callable'
 import { type DeletingClosing, loadVisibleClosing } from '../callable/define-closing-callable'
-import { decodeDocuments, getClosingRef, runTransaction } from '../database'
+import { decodeDocuments, getClosingRef, listWorkspaceUsers, runTransaction } from '../database'
 import { getDiscardedFileRef } from '../documents/discarded-files'
 import { logFailure } from '../log-failure'
 import { listAccessFieldRefs, updateAccessFields } from './access-fields'
+import { recordLostAccess } from './tombstones'
 
 /** Each step is idempotent, and the closing is deleted last, so an interrupted run can be repeated. */
 async function finishDeletion({
@@ -51,8 +53,14 @@ export const deleteClosing = defineCallable('deleteClosing', async ({ closingId 
     }
     if (closing.status === 'deleting') return closing.deletedBy
 
+    const [childRefs, users] = await Promise.all([
+      listAccessFieldRefs(transaction, closingId),
+      listWorkspaceUsers(closing.workspaceId),
+    ])
+    // A deactivated member counts too, because their account can be reactivated.
+    const viewers = users.filter((user) => canViewClosing({ ...user, active: true }, closing))
+    recordLostAccess(transaction, closingId, viewers)
     // Empty access fields hide the children from every query until they are deleted.
-    const childRefs = await listAccessFieldRefs(transaction, closingId)
     updateAccessFields(transaction, childRefs, {
       workspaceId: '',
       memberIds: [],

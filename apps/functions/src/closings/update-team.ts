@@ -9,6 +9,7 @@ import { defineClosingCallable } from '../callable/define-closing-callable'
 import { listWorkspaceUsers } from '../database'
 import { listAccessFieldRefs, updateAccessFields } from './access-fields'
 import { recordHistory } from './history'
+import { recordLostAccess } from './tombstones'
 
 export const updateTeam = defineClosingCallable(
   'updateTeam',
@@ -53,6 +54,7 @@ export const updateTeam = defineClosingCallable(
     ])
     transaction.updateClosing({ memberIds })
     updateAccessFields(firestoreTransaction, childRefs, { memberIds })
+    recordLostAccess(firestoreTransaction, closing.id, removedUsers)
 
     for (const { id, name } of addedUsers) {
       recordHistory(

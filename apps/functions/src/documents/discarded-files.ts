@@ -1,8 +1,10 @@
-import { KeydayError } from '@keyday/shared'
-import type { DocumentReference } from 'firebase-admin/firestore'
-import type { ClosingTransaction } from '../callable/closing-transaction'
-import { defineClosingCallable } from '../callable/define-closing-callable'
-import { getClosingRef, getUserRef } from '../database'
+import { type Closing, KeydayError, type User } from '@keyday/shared'
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore'
+import { ClosingTransaction } from '../callable/closing-transaction'
+import { defineCallable } from '../callable/define-callable'
+import { type DeletingClosing, loadVisibleClosing } from '../callable/define-closing-callable'
+import { getFormerClosingRef } from '../closings/tombstones'
+import { decodeDocument, getClosingRef, getUserRef, runTransaction } from '../database'
 
 function toDocumentId(fileKey: string): string {
   return fileKey.replace('/', ':')
@@ -44,12 +46,33 @@ export function assertFileInClosing(fileKey: string, closingId: string): void {
   }
 }
 
-/** Cleans up after an upload whose `attachFile` outcome the app never received. */
-export const discardUnattachedFile = defineClosingCallable(
+/** Returns `null` for a deleted closing. Throws `not-found` if `caller` never had access. */
+async function loadCurrentOrFormerClosing(
+  transaction: Transaction,
+  closingId: string,
+  caller: User,
+): Promise<Closing | DeletingClosing | null> {
+  const formerClosing = await transaction.get(getFormerClosingRef(caller.id, closingId))
+  if (!formerClosing.exists) return loadVisibleClosing(transaction, closingId, caller)
+  return decodeDocument(await transaction.get(getClosingRef(closingId)))
+}
+
+/**
+ * Cleans up after an upload whose `attachFile` outcome the app never received. Only the uploader
+ * knows `fileKey`, so they may still call this after losing access to the closing.
+ */
+export const discardUnattachedFile = defineCallable(
   'discardUnattachedFile',
-  async ({ closingId, fileKey }, transaction) => {
-    assertFileInClosing(fileKey, closingId)
-    const documents = await transaction.listChildren('documents', { fileKey })
-    if (documents.length === 0) discardFile(transaction, fileKey)
-  },
+  ({ closingId, fileKey }, caller) =>
+    runTransaction(async (firestoreTransaction) => {
+      const closing = await loadCurrentOrFormerClosing(firestoreTransaction, closingId, caller)
+      assertFileInClosing(fileKey, closingId)
+      if (closing === null || closing.status === 'deleting') {
+        firestoreTransaction.set(getDiscardedFileRef(caller.id, fileKey), { fileKey })
+        return
+      }
+      const transaction = new ClosingTransaction(firestoreTransaction, closing, caller, Date.now())
+      const documents = await transaction.listChildren('documents', { fileKey })
+      if (documents.length === 0) discardFile(transaction, fileKey)
+    }),
 )

@@ -6,6 +6,7 @@ import {
 } from '@keyday/shared'
 import { defineClosingCallable } from '../callable/define-closing-callable'
 import { type HistoryTarget, recordChanges, recordRemoval } from '../closings/history'
+import { deleteWithTombstone } from '../closings/tombstones'
 import { discardFile } from './discarded-files'
 
 export function getDocumentTarget({ id, name }: ClosingDocument): HistoryTarget {
@@ -41,7 +42,7 @@ export const deleteDocument = defineClosingCallable(
   async ({ documentId }, transaction) => {
     const document = await transaction.findChild('documents', documentId)
     if (!document) return
-    transaction.deleteChild('documents', documentId)
+    deleteWithTombstone(transaction, 'documents', documentId)
     discardFile(transaction, document.fileKey)
     recordRemoval(transaction, getDocumentTarget(document), document, [
       'status',

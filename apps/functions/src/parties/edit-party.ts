@@ -2,6 +2,7 @@ import { addressDraft, type Party, pickChangedFields, type RemovedParty } from '
 import type { ClosingTransaction } from '../callable/closing-transaction'
 import { defineClosingCallable } from '../callable/define-closing-callable'
 import { type HistoryTarget, recordChanges, recordRemoval } from '../closings/history'
+import { deleteWithTombstone } from '../closings/tombstones'
 
 function getPartyTarget({ id, name }: Party): HistoryTarget {
   return { subject: 'party', subjectId: id, label: name }
@@ -66,7 +67,7 @@ export const deleteParty = defineClosingCallable(
         requestedFromRole: party.role,
       })
     }
-    transaction.deleteChild('parties', partyId)
+    deleteWithTombstone(transaction, 'parties', partyId)
     recordRemoval(transaction, getPartyTarget(party), party, ['role', 'email', 'phone'])
   },
 )

@@ -13,6 +13,7 @@ import {
   recordHistory,
   recordRemoval,
 } from '../closings/history'
+import { deleteWithTombstone } from '../closings/tombstones'
 import { decodeDocument, getUserRef } from '../database'
 
 function getTaskTarget({ id, title }: Task): HistoryTarget {
@@ -50,7 +51,7 @@ export const updateTask = defineClosingCallable(
 export const deleteTask = defineClosingCallable('deleteTask', async ({ taskId }, transaction) => {
   const task = await transaction.findChild('tasks', taskId)
   if (!task) return
-  transaction.deleteChild('tasks', taskId)
+  deleteWithTombstone(transaction, 'tasks', taskId)
   recordRemoval(transaction, getTaskTarget(task), task, [
     'dueDate',
     'anchorDate',
