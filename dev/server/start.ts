@@ -20,6 +20,7 @@ const STATE_DIRECTORY = resolveFromRoot('dev/.state')
 const DATA_DIRECTORY = resolveFromRoot(STATE_DIRECTORY, 'data')
 const FILES_DIRECTORY = resolveFromRoot(STATE_DIRECTORY, 'files')
 const SCHEDULE_INTERVAL_MS = 60_000
+const EXPORT_INTERVAL_MS = 60_000
 
 const { values: flags } = parseArgs({ options: { reset: { type: 'boolean' } } })
 const host = process.env.KEYDAY_HOST ?? LOOPBACK_HOST
@@ -79,6 +80,8 @@ async function serveUntilFailure(): Promise<never> {
   connectAdmin(host, ports)
   await loadSampleWorkspace(FILES_DIRECTORY)
   setInterval(() => void runScheduledJobs(Date.now()).catch(console.error), SCHEDULE_INTERVAL_MS)
+  // Limits what is lost if this process is killed before it can export on exit.
+  setInterval(() => void emulators.exportData().catch(console.error), EXPORT_INTERVAL_MS)
   await Promise.race([waitOn({ resources: [`tcp:${host}:${ports.web}`] }).then(printLogins), expo])
   await Promise.race([emulators.exited, expo])
   throw new Error(`A server exited unexpectedly. The emulators' log is in ${STATE_DIRECTORY}`)

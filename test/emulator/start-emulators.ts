@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs'
-import { copyFile, mkdir, writeFile } from 'node:fs/promises'
+import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { createInterface } from 'node:readline'
 import { execa } from 'execa'
@@ -22,6 +23,8 @@ export interface Emulators {
   /** Rejects if the CLI exits first. */
   ready: Promise<void>
   exited: Promise<unknown>
+  /** Exports to `dataDirectory` while the emulators keep running. */
+  exportData: () => Promise<void>
   stop: () => Promise<void>
 }
 
@@ -39,8 +42,7 @@ export async function stageBackend(
 }
 
 /** Returns variables that keep the CLI off the network and apart from other running instances. */
-async function createIsolatedEnvironment(workingDirectory: string): Promise<NodeJS.ProcessEnv> {
-  const homeDirectory = path.join(workingDirectory, 'cli-home')
+async function createIsolatedEnvironment(homeDirectory: string): Promise<NodeJS.ProcessEnv> {
   await mkdir(path.join(homeDirectory, 'configstore'), { recursive: true })
   await writeFile(
     path.join(homeDirectory, 'configstore/firebase-tools.json'),
@@ -48,6 +50,8 @@ async function createIsolatedEnvironment(workingDirectory: string): Promise<Node
   )
   return {
     XDG_CONFIG_HOME: homeDirectory,
+    // An export finds its emulators through a temporary file that is named after the project ID.
+    TMPDIR: homeDirectory,
     METADATA_SERVER_DETECTION: 'none',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
@@ -72,15 +76,14 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     PROJECT_ID,
   ]
   if (dataDirectory) cliArguments.push('--import', dataDirectory, '--export-on-exit')
-  const subprocess = execa('firebase', cliArguments, {
+  const homeDirectory = await mkdtemp(path.join(tmpdir(), 'keyday-'))
+  const runCli = execa({
     cwd: workingDirectory,
-    env: await createIsolatedEnvironment(workingDirectory),
+    env: await createIsolatedEnvironment(homeDirectory),
     // Keeps the terminal's Ctrl-C from reaching the CLI, which skips its export on a second signal.
     detached: true,
-    all: true,
-    buffer: false,
-    reject: false,
   })
+  const subprocess = runCli('firebase', cliArguments, { all: true, buffer: false, reject: false })
 
   const logFile = path.join(workingDirectory, 'emulators.log')
   subprocess.all.pipe(createWriteStream(logFile))
@@ -97,9 +100,20 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   return {
     ready,
     exited: subprocess,
+    async exportData() {
+      if (dataDirectory)
+        await runCli('firebase', [
+          'emulators:export',
+          dataDirectory,
+          '--force',
+          '--project',
+          PROJECT_ID,
+        ])
+    },
     async stop() {
       subprocess.kill('SIGINT')
       await subprocess
+      await rm(homeDirectory, { recursive: true, force: true })
     },
   }
 }
