@@ -18,6 +18,8 @@ export const INITIAL_QUERY_STATE: QueryState<never> = { records: null, error: nu
 export class LiveQuery extends Store<QueryState<object>> {
   subscriberCount = 0
   stop: () => void = () => {}
+  /** Resolves on the current listener's first result or error, or when it stops. */
+  firstResult: Promise<void> = Promise.resolve()
 
   private rows: QueryRow[] | null = null
   private error: QueryError | null = null
@@ -30,10 +32,10 @@ export class LiveQuery extends Store<QueryState<object>> {
     super(INITIAL_QUERY_STATE)
   }
 
-  /** Starts or restarts the listener. Resolves on its first result or error. */
-  start(): Promise<void> {
+  /** Starts or restarts the listener. */
+  start(): void {
     this.stop()
-    return new Promise((resolve) => {
+    this.firstResult = new Promise((resolve) => {
       const publishResult = (rows: QueryRow[] | null, error: QueryError | null): void => {
         this.rows = rows
         this.error = error

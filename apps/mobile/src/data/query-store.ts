@@ -36,7 +36,8 @@ export class QueryStore {
 
   /** Resubscribes every listener. Resolves once each has a server result or an error. */
   async restartAll(): Promise<void> {
-    await Promise.all([...this.liveQueries.values()].map((liveQuery) => liveQuery.start()))
+    for (const liveQuery of this.liveQueries.values()) liveQuery.start()
+    await this.waitForResults()
   }
 
   /** Shows `patch` while `write` runs, and reverts it on failure. Writes to one record run in order. */
@@ -54,15 +55,21 @@ export class QueryStore {
       () => true,
       () => false,
     )
+    // A screen that still shows cached data cannot reflect the write until its queries have loaded.
+    if (wasAccepted) await this.waitForResults()
     for (const settlePatch of settleCallbacks) settlePatch(wasAccepted)
     if (this.lastWritesByPath.get(patch.path) === result) this.lastWritesByPath.delete(patch.path)
     return result
   }
 
+  private async waitForResults(): Promise<void> {
+    await Promise.all([...this.liveQueries.values()].map(({ firstResult }) => firstResult))
+  }
+
   private startQuery(queryKey: string): LiveQuery {
     const liveQuery = new LiveQuery(this.firestore, JSON.parse(queryKey) as QuerySpec<unknown>)
     this.liveQueries.set(queryKey, liveQuery)
-    void liveQuery.start()
+    liveQuery.start()
     return liveQuery
   }
 }

@@ -12,14 +12,14 @@ export function useHasSidebar(): boolean {
   return useIsWide() && Platform.OS === 'web'
 }
 
-/** Opens `path` in place of any detail screen that is open beside the list. */
+/** Opens `path` in place of the detail screen that is open beside the list. */
 export function openFromList(path: string): void {
-  if (router.canDismiss()) router.dismissAll()
-  router.push(path)
+  if (router.canDismiss()) router.replace(path)
+  else router.push(path)
 }
 
 /** Closes every detail screen and shows the tab at `path`. */
 export function openTab(path: string): void {
-  if (router.canDismiss()) router.dismissAll()
-  router.navigate(path)
+  if (router.canDismiss()) router.dismissTo(path)
+  else router.replace(path)
 }

@@ -7,18 +7,15 @@ interface UndoableAction {
   undo: () => Promise<unknown>
 }
 
-/** Returns a runner that offers Undo at once, and withdraws the offer if `apply` fails. */
-export function useUndoableAction(): (action: UndoableAction) => void {
+/** Returns a runner that offers Undo at once, and withdraws the offer if `apply` fails. It never rejects. */
+export function useUndoableAction(): (action: UndoableAction) => Promise<void> {
   const runInline = useInlineAction()
   const showToast = useShowToast()
   const dismissToasts = useDismissToasts()
   return ({ message, apply, undo }) => {
     showToast({ message, action: { label: 'Undo', onPress: () => runInline(undo) } })
-    runInline(() =>
-      apply().catch((error: unknown) => {
-        dismissToasts()
-        throw error
-      }),
-    )
+    const result = apply()
+    runInline(() => result)
+    return result.then(() => {}, dismissToasts)
   }
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { createThemedStyles } from '../theme/theme'
 import { RADIUS, TOUCH_TARGET } from '../theme/tokens'
@@ -41,16 +41,26 @@ export function Checkbox({
 }: CheckProps & DisabledProps & { label: string; uncheckedIcon?: IconName }): ReactNode {
   const styles = useStyles()
   const isDisabled = useIsDisabled(props)
+  // Shown until `onChange` resolves, because `isChecked` does not change while it comes from the cache.
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null)
+  const shownValue = pendingValue ?? isChecked
+
+  async function toggleChecked(): Promise<void> {
+    setPendingValue(!shownValue)
+    await onChange(!shownValue)
+    setPendingValue(null)
+  }
+
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
-      aria-checked={isChecked}
+      aria-checked={shownValue}
       disabled={isDisabled}
-      onPress={() => onChange(!isChecked)}
+      onPress={toggleChecked}
       style={[styles.target, isDisabled && styles.disabled]}
     >
-      <CheckMark isChecked={isChecked} uncheckedIcon={uncheckedIcon} />
+      <CheckMark isChecked={shownValue} uncheckedIcon={uncheckedIcon} />
     </Touchable>
   )
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react'
 import { Animated, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createThemedStyles, useIsWide } from '../theme/theme'
 import { FLOATING_SHADOW, GUTTER, RADIUS } from '../theme/tokens'
 import { IconButton } from './Button'
@@ -35,6 +35,8 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
   const styles = useStyles()
   const isWide = useIsWide()
   const { top, bottom } = useSafeAreaInsets()
+  // Inside a native tab, `bottom` includes the tab bar, which the sheet covers.
+  const bottomInset = Math.min(bottom, initialWindowMetrics?.insets.bottom ?? bottom)
   const translateY = useEntranceOffset()
   return (
     <Overlay label={title} onRequestClose={onClose}>
@@ -52,7 +54,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           style={[
             styles.panel,
             isWide && styles.dialog,
-            { paddingBottom: Math.max(bottom, GUTTER), transform: [{ translateY }] },
+            { paddingBottom: Math.max(bottomInset, GUTTER), transform: [{ translateY }] },
           ]}
         >
           <View style={styles.header}>

@@ -2,7 +2,7 @@ import { type ClosingDocument, getStreet } from '@keyday/shared'
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { queryMessage } from '../../data/queries'
 import { useCallServer, useNewRecordId, useQuery, ViewPlaceholder } from '../../shell'
-import { ErrorNotice, Sheet, useAsyncAction } from '../../ui'
+import { ErrorNotice, Sheet, useAsyncAction, useDismissToasts } from '../../ui'
 import { RecordLoaderSheet } from '../closings/RecordLoaderSheet'
 import type { RecordSheetProps } from '../closings/use-closing-record'
 import { DraftCard } from '../drafts/DraftCard'
@@ -28,6 +28,10 @@ function ChaseDraftSheet({
     { id: message?.threadId ?? '', closingId: document.closingId },
     message !== undefined,
   )
+
+  // The draft's own notification is redundant once the sheet shows the draft.
+  const dismissToasts = useDismissToasts()
+  useEffect(dismissToasts, [dismissToasts, message?.id])
 
   function requestDraft(): Promise<void> {
     return drafting.run(async () => {

@@ -1,6 +1,5 @@
 import { getErrorMessage } from '@keyday/shared'
-import { router } from 'expo-router'
-import { useShowInlineError } from '../../shell'
+import { openTab, useShowInlineError } from '../../shell'
 import { useDismissToasts, useShowToast } from '../../ui'
 
 interface ExitAction {
@@ -19,7 +18,7 @@ export function useExitClosing(): (action: ExitAction) => Promise<void> {
   const dismissToasts = useDismissToasts()
   const showInlineError = useShowInlineError()
   return async ({ run, pendingMessage, successMessage, failureMessage }) => {
-    router.dismissTo('/closings')
+    openTab('/closings')
     showToast({ message: pendingMessage })
     try {
       await run()

@@ -13,15 +13,12 @@ export function SessionTasks(): null {
   useNotifications()
   useTimeZoneSync()
 
-  // The next user of the device must not see this session's messages.
+  // Errors and toasts must not carry over from one session to the next.
   const dismissToasts = useDismissToasts()
   const { dismiss: dismissError } = useInlineError()
-  useEffect(
-    () => () => {
-      dismissToasts()
-      dismissError()
-    },
-    [dismissError, dismissToasts],
-  )
+  useEffect(() => {
+    dismissError()
+    return dismissToasts
+  }, [dismissError, dismissToasts])
   return null
 }

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router'
+import { router, usePathname } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { openTab, useWorkspaceView } from '../../shell'
@@ -31,12 +31,14 @@ function TabLink({
   isInSidebar?: boolean
 }): ReactNode {
   const styles = useStyles()
+  const pathname = usePathname()
+  const isOnTab = TABS.some(({ path }) => path === pathname)
   const color = isActive ? 'accent' : 'secondary'
   return (
     <Touchable
       role="link"
       aria-current={isActive ? 'page' : undefined}
-      onPress={() => openTab(tab.path)}
+      onPress={() => (isOnTab ? router.navigate(tab.path) : openTab(tab.path))}
       style={
         isInSidebar ? [styles.sidebarLink, isActive && styles.activeSidebarLink] : styles.barLink
       }

@@ -6,7 +6,7 @@ import { useCallServer, useUndoableAction } from '../../shell'
 export function useSetTaskDone(): (
   task: Pick<Task, 'id' | 'closingId' | 'title'>,
   isDone: boolean,
-) => void {
+) => Promise<void> {
   const callServer = useCallServer()
   const runUndoable = useUndoableAction()
   return (task, isDone) => {
@@ -16,7 +16,7 @@ export function useSetTaskDone(): (
         { closingId: task.closingId, taskId: task.id, changes: { done } },
         createChildPatch('tasks', task, { done, doneAt: done ? Date.now() : null }),
       )
-    runUndoable({
+    return runUndoable({
       message: `${isDone ? 'Done' : 'Reopened'}: ${task.title}`,
       apply: () => setDone(isDone),
       undo: () => setDone(!isDone),

@@ -23,7 +23,7 @@ export function useMarkDateMet(): (closing: Closing, keyDate: KeyDateName, isMet
           metDates: getMetDatesAfter(current, keyDate, met),
         })),
       )
-    runUndoable({
+    void runUndoable({
       message: `${isMet ? 'Met' : 'Not met'}: ${KEY_DATES[keyDate].label}`,
       apply: () => setMet(isMet),
       undo: () => setMet(!isMet),

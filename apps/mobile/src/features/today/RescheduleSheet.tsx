@@ -68,7 +68,7 @@ function RescheduleForm({
     const updatedTask = { ...task, ...planTaskUpdate(task, changes, closing, now) }
     onClose()
     if (!hasFields(changes)) return
-    runUndoable({
+    void runUndoable({
       message: changes.rescheduleTo
         ? `Moved to ${formatDate(changes.rescheduleTo, today)}: ${task.title}`
         : `Reassigned: ${task.title}`,
