@@ -16,6 +16,9 @@ export default defineConfig({
           // The Functions emulator starts a new process for the first call to each function.
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          // The emulator locks a collection name that a transaction queries, across all closings.
+          fileParallelism: false,
+          isolate: false,
         },
       },
       {

@@ -1,4 +1,4 @@
-import { getFirestore } from 'firebase-admin/firestore'
+import { CollectionReference } from 'firebase-admin/firestore'
 import { beforeEach, expect, test, vi } from 'vitest'
 import * as reminders from '../../../apps/functions/src/notifications/send-reminders'
 import { runScheduledJobs } from '../../../apps/functions/src/scheduled-jobs'
@@ -27,12 +27,13 @@ async function createClosingWithFiles(fields) {
 }
 
 function failCollectionDeletes(shouldFail) {
-  const firestore = getFirestore()
-  const deleteCollection = firestore.recursiveDelete.bind(firestore)
-  return vi.spyOn(firestore, 'recursiveDelete').mockImplementation(async (collection) => {
-    if (shouldFail(collection)) throw new Error('Connection lost')
-    await deleteCollection(collection)
-  })
+  const { listDocuments } = CollectionReference.prototype
+  return vi
+    .spyOn(CollectionReference.prototype, 'listDocuments')
+    .mockImplementation(async function () {
+      if (shouldFail(this)) throw new Error('Connection lost')
+      return listDocuments.call(this)
+    })
 }
 
 async function interruptDeletion(closing, shouldFail = () => true) {

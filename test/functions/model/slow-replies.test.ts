@@ -91,6 +91,7 @@ test.each([
 test('a reply after expireRun is dropped', async () => {
   const { completeRun } = await startSlowRun()
 
+  setClock(RUN.deadlineAt)
   await expireRun(coordinator)
 
   expect(await completeRun('Late reply')).toMatchObject(TIMEOUT_ERROR)
@@ -106,22 +107,22 @@ test('expireRun after the reply changes nothing', async () => {
   expect(await closing.readChild('messages', 'run')).toEqual(reply)
 })
 
-test('a teammate can expire the run only from its deadline', async () => {
+test.each([coordinator, agent])('$role can expire the run only from its deadline', async (user) => {
   await closing.writeChildren({
     threads: [buildThread(closing.record, { id: 'thread', run: RUN })],
   })
 
   setClock(RUN.deadlineAt - 1)
-  await expect(expireRun(agent)).rejects.toThrow('still working')
+  await expect(expireRun(user)).rejects.toThrow('still working')
 
   setClock(RUN.deadlineAt)
-  await expireRun(agent)
+  await expireRun(user)
   expect(await closing.readChild('messages', 'run')).toMatchObject(TIMEOUT_ERROR)
 })
 
 test("the first attempt's late reply does not answer the retry", async () => {
   const firstAttempt = await startSlowRun()
-  setClock(NOW + 59_000)
+  setClock(RUN.deadlineAt)
   await expireRun(coordinator)
   const retry = await startSlowRun()
 

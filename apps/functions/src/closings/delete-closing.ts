@@ -5,7 +5,7 @@ import {
   describeManagers,
   KeydayError,
 } from '@keyday/shared'
-import { getFirestore } from 'firebase-admin/firestore'
+import { type CollectionReference, getFirestore } from 'firebase-admin/firestore'
 import { defineCallable } from '../callable/define-callable'
 import { type DeletingClosing, loadVisibleClosing } from '../callable/define-closing-callable'
 import { decodeDocuments, getClosingRef, listWorkspaceUsers, runTransaction } from '../database'
@@ -13,6 +13,18 @@ import { getDiscardedFileRef } from '../documents/discarded-files'
 import { logFailure } from '../log-failure'
 import { listAccessFieldRefs, updateAccessFields } from './access-fields'
 import { recordLostAccess } from './tombstones'
+
+const DELETE_BATCH_SIZE = 500
+
+/** Uses one commit for each batch, where `recursiveDelete` would use one for each document. */
+async function deleteCollection(collection: CollectionReference): Promise<void> {
+  const refs = await collection.listDocuments()
+  while (refs.length > 0) {
+    const batch = getFirestore().batch()
+    for (const ref of refs.splice(0, DELETE_BATCH_SIZE)) batch.delete(ref)
+    await batch.commit()
+  }
+}
 
 /** Each step is idempotent, and the closing is deleted last, so an interrupted run can be repeated. */
 async function finishDeletion({
@@ -31,7 +43,7 @@ async function finishDeletion({
   await batch.commit()
 
   const collections = await closingRef.listCollections()
-  await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)))
+  await Promise.all(collections.map(deleteCollection))
   await closingRef.delete()
 }
 

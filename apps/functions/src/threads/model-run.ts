@@ -14,13 +14,12 @@ import {
   getErrorMessage,
   KeydayError,
   LIMITS,
-  type Message,
 } from '@keyday/shared'
 import type { ClosingTransaction } from '../callable/closing-transaction'
 import { defineClosingCallable } from '../callable/define-closing-callable'
-import { decodeDocuments, getClosingRef } from '../database'
 import { logFailure } from '../log-failure'
 import { toWellFormed } from '../well-formed'
+import { listRecentMessages } from './assistant-context'
 import { loadThreadReaders } from './unread-counts'
 import { type RunOutcome, writeOutcome } from './write-outcome'
 
@@ -43,16 +42,6 @@ function createErrorResult({ request }: AssistantRun, body: string): ModelResult
 
 export function createTimeoutResult(run: AssistantRun): ModelResult {
   return createErrorResult(run, ASSISTANT_TIMEOUT_MESSAGE)
-}
-
-async function listRecentMessages(closingId: string, threadId: string): Promise<Message[]> {
-  const snapshot = await getClosingRef(closingId)
-    .collection('messages')
-    .where('threadId', '==', threadId)
-    .orderBy('createdAt', 'desc')
-    .limit(LIMITS.assistantContextMessages)
-    .get()
-  return decodeDocuments<Message>(snapshot).reverse()
 }
 
 /** Runs outside any transaction. A failure is returned as an error reply. */
@@ -127,8 +116,8 @@ export const expireRun = defineClosingCallable(
   async ({ threadId, runId }, transaction) => {
     const { run } = await transaction.requireChild('threads', threadId)
     if (run?.id !== runId) return
-    // The requester's 60 seconds start before the server's, so only they may expire the run early.
-    if (run.userId !== transaction.caller.id && transaction.now < run.deadlineAt) {
+    // The caller's clock can be ahead of the server's.
+    if (transaction.now < run.deadlineAt) {
       throw new KeydayError('failed-precondition', 'The assistant is still working.')
     }
     await finishRun(transaction, threadId, run, createTimeoutResult(run))
