@@ -39,8 +39,10 @@ export class SessionStore extends Store<Session> {
   async start(): Promise<void> {
     const cachedUser = (await readCacheEntry<User>(CACHED_USER_NAME))?.value
     if (cachedUser?.active) {
+      const cache = new ViewCache(cachedUser.id)
+      await cache.preloadLaunchViews()
       this.watchUser(cachedUser.id)
-      this.activateSession(cachedUser)
+      this.activateSession(cachedUser, cache)
     }
     onAuthStateChanged(this.backend.auth, (authUser) => {
       if (authUser?.uid === this.userId) return
@@ -61,7 +63,7 @@ export class SessionStore extends Store<Session> {
     })
   }
 
-  private activateSession(user: User): void {
+  private activateSession(user: User, cache = new ViewCache(user.id)): void {
     const session = this.getState()
     if (session.status === 'active') {
       // A role change can remove access, but the server does not recheck an idle listener.
@@ -72,7 +74,7 @@ export class SessionStore extends Store<Session> {
       status: 'active',
       user,
       queries: new QueryStore(this.backend.firestore),
-      cache: new ViewCache(user.id),
+      cache,
     })
   }
 

@@ -15,9 +15,12 @@ export function findQueryError(...states: { error: QueryError | null }[]): Query
   return states.find(({ error }) => error !== null)?.error ?? null
 }
 
-/** Returns `liveData` and caches it. While `liveData` is `null`, returns the cached value instead. */
+/**
+ * Returns `liveData` and caches it. While `liveData` is `null`, returns the cached value instead.
+ * A `null` `viewName` turns caching off.
+ */
 export function useCachedView<Data extends object>(
-  viewName: string,
+  viewName: string | null,
   liveData: Data | null,
   error: QueryError | null,
 ): ViewState<Data> {

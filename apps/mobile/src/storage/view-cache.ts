@@ -12,6 +12,7 @@ const MAX_CACHED_CLOSINGS = 40
 const WRITE_DELAY_MS = 100
 const CLOSING_VIEW_PREFIX = 'closing:'
 const CLOSING_INDEX_NAME = 'closingIndex'
+const LAUNCH_VIEW_NAMES = ['todayPreview', 'todayScope', 'workspace']
 
 export function getClosingViewName(closingId: string): string {
   return CLOSING_VIEW_PREFIX + closingId
@@ -20,10 +21,24 @@ export function getClosingViewName(closingId: string): string {
 /** One user's last loaded views, for instant launches and offline reading. */
 export class ViewCache {
   private readonly pendingWrites = new Map<string, object>()
+  private readonly preloadedViews = new Map<string, CacheEntry<object> | null>()
   private operationQueue: Promise<void> = Promise.resolve()
   private isClosed = false
 
   constructor(private readonly userId: string) {}
+
+  /** Reads the views of the first frame, so that `getPreloadedView` can return them synchronously. */
+  async preloadLaunchViews(): Promise<void> {
+    await Promise.all(
+      LAUNCH_VIEW_NAMES.map(async (name) =>
+        this.preloadedViews.set(name, await this.readView(name)),
+      ),
+    )
+  }
+
+  getPreloadedView<Value extends object>(viewName: string): CacheEntry<Value> | null {
+    return (this.preloadedViews.get(viewName) ?? null) as CacheEntry<Value> | null
+  }
 
   async readView<Value extends object>(viewName: string): Promise<CacheEntry<Value> | null> {
     const pendingValue = this.pendingWrites.get(viewName)
@@ -35,6 +50,7 @@ export class ViewCache {
   writeView(viewName: string, value: object): void {
     if (this.pendingWrites.size === 0) setTimeout(() => void this.flushWrites(), WRITE_DELAY_MS)
     this.pendingWrites.set(viewName, value)
+    this.preloadedViews.delete(viewName)
   }
 
   /** Returns the IDs of the cached closings, most recently written first. */
@@ -49,6 +65,7 @@ export class ViewCache {
   /** Removes every view that holds the closing or a record with its `closingId`. */
   async removeClosing(closingId: string): Promise<void> {
     const idJson = JSON.stringify(closingId)
+    this.preloadedViews.clear()
     await this.flushWrites()
     await this.enqueueOperation(async () => {
       await this.evictClosing(closingId)

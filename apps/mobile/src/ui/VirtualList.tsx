@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react'
 import { FlatList, type FlatListProps, View } from 'react-native'
 import { useScrollProps } from './Screen'
 
-const INITIAL_ROW_COUNT = 14
+const INITIAL_ROW_COUNT = 11
 
 type ListOptions = Pick<
   FlatListProps<unknown>,

@@ -10,7 +10,7 @@ import { useColorScheme, View } from 'react-native'
 import { InlineErrorProvider, SignedIn, useRuntime, useSession } from '../../shell'
 import { useStoreState } from '../../storage/store'
 import { createThemedStyles, ThemeProvider, useColors } from '../../theme/theme'
-import { ClockProvider, layoutStyles, OfflineContext, ToastProvider } from '../../ui'
+import { ClockProvider, layoutStyles, OfflineContext, ToastProvider, useHasPainted } from '../../ui'
 import { SessionGate } from '../sign-in/SessionGate'
 import { UploadsProvider } from '../uploads/uploads-context'
 import { SessionTasks } from './SessionTasks'
@@ -30,6 +30,7 @@ function renderScreen({
 
 function Navigator(): ReactNode {
   const colors = useColors()
+  const hasPainted = useHasPainted()
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme
   return (
     <NavigationThemeProvider
@@ -41,7 +42,7 @@ function Navigator(): ReactNode {
       <StatusBar style="auto" />
       <View style={useStyles().frame}>
         <SignedIn>
-          <SessionTasks />
+          {hasPainted && <SessionTasks />}
           <SidePanes />
         </SignedIn>
         <View role="main" style={layoutStyles.fill}>

@@ -3,13 +3,16 @@ import { Tabs } from 'expo-router/js-tabs'
 import { type ReactNode, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useHasSidebar } from '../../shell'
-import { layoutStyles } from '../../ui'
+import { layoutStyles, useHasPainted } from '../../ui'
 import { BottomBar } from './TabLinks'
 
 function TabScene({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation()
+  const hasPainted = useHasPainted()
   // Until an action stores the tabs' state, the first tab switch replaces the browser's history entry.
-  useEffect(() => navigation.setParams(undefined), [navigation])
+  useEffect(() => {
+    if (hasPainted) navigation.setParams(undefined)
+  }, [hasPainted, navigation])
   // Inactive tabs stay mounted, and would otherwise remain in the keyboard's focus order.
   return <View style={useIsFocused() ? layoutStyles.fill : styles.hidden}>{children}</View>
 }

@@ -1,7 +1,6 @@
 import {
   addCalendarDays,
   type CalendarDate,
-  type Deadline,
   formatCount,
   formatLongDate,
   formatWeekday,
@@ -37,18 +36,18 @@ function DayLoad({ count }: { count: number }): ReactNode {
 }
 
 interface DayStripProps {
-  deadlines: Deadline[]
+  countsByDay: Record<CalendarDate, number>
   selectedDay: CalendarDate | undefined
   onSelect: (day: CalendarDate | undefined) => void
 }
 
-export function DayStrip({ deadlines, selectedDay, onSelect }: DayStripProps): ReactNode {
+export function DayStrip({ countsByDay, selectedDay, onSelect }: DayStripProps): ReactNode {
   const styles = useStyles()
   const today = useToday()
   return (
     <HStack role="group" aria-label="Narrow deadlines to one day" gap={0} style={styles.strip}>
       {listWindowDays(today).map((day) => {
-        const count = deadlines.filter(({ date }) => date === day).length
+        const count = countsByDay[day] ?? 0
         const isSelected = day === selectedDay
         return (
           <Touchable

@@ -2,15 +2,14 @@ import type { ReactNode } from 'react'
 import { createThemedStyles } from '../../theme/theme'
 import { RADIUS } from '../../theme/tokens'
 import { HStack, Text, Touchable } from '../../ui'
-import type { SectionItems } from './today-data'
 import { SECTION_NAMES, type SectionName, SECTIONS } from './today-sections'
 
 /** Keeps all three sections on the first screen when critical deadlines alone would fill it. */
 export function SectionTotals({
-  items,
+  counts,
   onSelect,
 }: {
-  items: SectionItems
+  counts: Record<SectionName, number>
   onSelect: (name: SectionName) => void
 }): ReactNode {
   const styles = useStyles()
@@ -19,7 +18,7 @@ export function SectionTotals({
       {SECTION_NAMES.map((name) => (
         <Touchable key={name} onPress={() => onSelect(name)} style={styles.total}>
           <Text variant="row" weight="700">
-            {items[name].length}
+            {counts[name]}
           </Text>
           <Text variant="pill" color="secondary">
             {SECTIONS[name].title}

@@ -1,14 +1,14 @@
-import { filterOwnDeadlines, formatDate } from '@keyday/shared'
-import { router, useLocalSearchParams } from 'expo-router'
+import { formatDate } from '@keyday/shared'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useActiveSession } from '../../shell'
 import { GUTTER, WIDE_MIN_WIDTH } from '../../theme/tokens'
 import { Button, type CardListSection, layoutStyles, useToday } from '../../ui'
-import { DayStrip, listWindowDays } from './DayStrip'
+import type { BoardData } from './board-data'
+import { DayStrip } from './DayStrip'
 import { SectionTotals } from './SectionTotals'
-import type { SectionItems, TodayData, TodayItem } from './today-data'
+import type { SectionItems, TodayItem } from './today-data'
 import {
   collapseSections,
   countItems,
@@ -38,19 +38,15 @@ function useRowBudget(): number {
   )
 }
 
-export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope }): ReactNode {
-  const { user } = useActiveSession()
+export function TodayBoard({ data }: { data: BoardData }): ReactNode {
   const today = useToday()
   const { width } = useWindowDimensions()
   const rowBudget = useRowBudget()
-  const params = useLocalSearchParams<{ day?: string }>()
-  const day = listWindowDays(today).find((windowDay) => windowDay === params.day)
-  const scopedDeadlines =
-    scope === 'mine' ? filterOwnDeadlines(data.deadlines, user.id) : data.deadlines
-  const items = { ...data, deadlines: filterByDay(scopedDeadlines, day) }
+  const { items, counts, day } = data
+  const scope: TodayScope = data.ownUserId ? 'mine' : 'all'
   const dayStrip = (
     <DayStrip
-      deadlines={scopedDeadlines}
+      countsByDay={data.deadlineCountsByDay}
       selectedDay={day}
       onSelect={(selectedDay) => router.setParams({ day: selectedDay })}
     />
@@ -62,7 +58,7 @@ export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope
 
   function buildSection(name: SectionName, shownItems: SectionItems): CardListSection<TodayItem> {
     const { title, emptyText } = SECTIONS[name]
-    const count = items[name].length
+    const count = counts[name]
     return {
       title: name === 'deadlines' && day ? `${formatDate(day, today)} deadlines` : title,
       emptyText,
@@ -90,7 +86,7 @@ export function TodayBoard({ data, scope }: { data: TodayData; scope: TodayScope
         header={
           <View>
             {dayStrip}
-            {isOverBudget && <SectionTotals items={items} onSelect={openSection} />}
+            {isOverBudget && <SectionTotals counts={counts} onSelect={openSection} />}
           </View>
         }
       />

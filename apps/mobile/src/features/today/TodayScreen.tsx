@@ -1,8 +1,8 @@
 import { formatCount, formatDate, joinDetails } from '@keyday/shared'
-import { router } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import { Platform, useWindowDimensions } from 'react-native'
-import { AppScreen, useReload } from '../../shell'
+import { AppScreen, useActiveSession, useReload } from '../../shell'
 import { useIsWide } from '../../theme/theme'
 import {
   Button,
@@ -13,11 +13,12 @@ import {
   useIsOffline,
   useToday,
 } from '../../ui'
+import { listWindowDays } from './DayStrip'
 import { countItems } from './today-sections'
 import { TodayBoard } from './TodayBoard'
 import { TodayList } from './TodayList'
+import { useBoardView } from './use-board-view'
 import { useTodayScope } from './use-today-scope'
-import { useTodayView } from './use-today-view'
 
 const SCOPE_OPTIONS = createOptions({ all: 'All', mine: 'Mine' })
 const LONG_SUBTITLE_MIN_WIDTH = 375
@@ -61,12 +62,17 @@ export function TodayScreen(): ReactNode {
   const isOffline = useIsOffline()
   const { reload, isReloading } = useReload()
   const [scope, setScope] = useTodayScope()
-  const view = useTodayView()
+  const { user } = useActiveSession()
+  const params = useLocalSearchParams<{ day?: string }>()
+  const view = useBoardView({
+    ownUserId: scope === 'mine' ? user.id : undefined,
+    day: listWindowDays(today).find((day) => day === params.day),
+  })
   const { data } = view
   const closingCount = data?.closings.length ?? 0
   const closingNoun =
     useWindowDimensions().width < LONG_SUBTITLE_MIN_WIDTH ? 'closing' : 'active closing'
-  const isEmpty = data !== null && countItems(data) === 0
+  const isEmpty = data !== null && countItems(data.items) === 0 && !data.hasHiddenDeadlines
   const isStale = isOffline || view.error !== null
   // A cached empty result may be outdated, so it counts as loading while the server is reachable.
   const isLoading = isEmpty && view.savedAt !== undefined && !isStale
@@ -97,7 +103,7 @@ export function TodayScreen(): ReactNode {
           header={<EmptyToday isCurrent={!isStale} closingCount={closingCount} />}
         />
       )}
-      {data && !isEmpty && <TodayBoard data={data} scope={scope} />}
+      {data && !isEmpty && <TodayBoard data={data} />}
     </AppScreen>
   )
 }

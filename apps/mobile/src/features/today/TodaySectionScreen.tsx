@@ -1,16 +1,11 @@
-import {
-  calendarDateSchema,
-  filterOwnDeadlines,
-  formatCount,
-  formatDate,
-  joinDetails,
-} from '@keyday/shared'
+import { calendarDateSchema, formatCount, formatDate, joinDetails } from '@keyday/shared'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { AppScreen, useActiveSession } from '../../shell'
 import { useToday } from '../../ui'
 import { NotFoundScreen } from '../navigation/NotFoundScreen'
-import { filterByDay, SECTION_NAMES, SECTIONS } from './today-sections'
+import { buildBoardData } from './board-data'
+import { SECTION_NAMES, SECTIONS } from './today-sections'
 import { TodayList } from './TodayList'
 import { useTodayView } from './use-today-view'
 
@@ -27,10 +22,10 @@ export function TodaySectionScreen(): ReactNode {
   const isDeadlines = name === 'deadlines'
   const isMine = isDeadlines && params.scope === 'mine'
   const day = isDeadlines ? calendarDateSchema.safeParse(params.day).data : undefined
-  const { deadlines, closings } = view.data
-  const items = isDeadlines
-    ? filterByDay(isMine ? filterOwnDeadlines(deadlines, user.id) : deadlines, day)
-    : view.data[name]
+  const { closings } = view.data
+  const items = buildBoardData(view.data, { ownUserId: isMine ? user.id : undefined, day }).items[
+    name
+  ]
   return (
     <AppScreen
       title={title}

@@ -17,14 +17,14 @@ import { useToday } from '../../ui'
 import { buildTodayData, type TodayData } from './today-data'
 
 /** Runs five queries, however many closings there are. */
-export function useTodayView(): ViewState<TodayData> {
+export function useTodayView(isEnabled = true): ViewState<TodayData> {
   const { user } = useActiveSession()
   const today = useToday()
-  const closingsQuery = useQuery(queryActiveClosings(user))
-  const tasksQuery = useQuery(queryDueTasks(user, today))
-  const documentsQuery = useQuery(queryRequestedDocuments(user))
-  const threadsQuery = useQuery(queryThreadsWithDrafts(user))
-  const threadReadsQuery = useQuery(queryUnreadThreads(user))
+  const closingsQuery = useQuery(isEnabled ? queryActiveClosings(user) : null)
+  const tasksQuery = useQuery(isEnabled ? queryDueTasks(user, today) : null)
+  const documentsQuery = useQuery(isEnabled ? queryRequestedDocuments(user) : null)
+  const threadsQuery = useQuery(isEnabled ? queryThreadsWithDrafts(user) : null)
+  const threadReadsQuery = useQuery(isEnabled ? queryUnreadThreads(user) : null)
 
   const closings = closingsQuery.records
   const tasks = tasksQuery.records
@@ -33,7 +33,11 @@ export function useTodayView(): ViewState<TodayData> {
   const threadReads = threadReadsQuery.records
   const liveData = useMemo(() => {
     if (!closings || !tasks || !documents || !threads || !threadReads) return null
-    return buildTodayData({ closings, tasks, documents, threads, threadReads }, today)
+    const { documents: documentItems, ...otherData } = buildTodayData(
+      { closings, tasks, documents, threads, threadReads },
+      today,
+    )
+    return { documentItems, otherData }
   }, [closings, tasks, documents, threads, threadReads, today])
 
   const error = findQueryError(
@@ -43,6 +47,21 @@ export function useTodayView(): ViewState<TodayData> {
     threadsQuery,
     threadReadsQuery,
   )
+  // Two entries, because AsyncStorage on Android holds about 2 MB in each.
+  const documentItems = useCachedView(
+    isEnabled ? 'todayDocuments' : null,
+    liveData?.documentItems ?? null,
+    null,
+  ).data
+  const { data: otherData, savedAt } = useCachedView(
+    isEnabled ? 'today' : null,
+    liveData?.otherData ?? null,
+    null,
+  )
+  const data = useMemo(
+    () => otherData && documentItems && { ...otherData, documents: documentItems },
+    [otherData, documentItems],
+  )
   // Every active user has a Today, so a denied query is a failure to retry, never "not found".
-  return useCachedView('today', liveData, error && 'failed')
+  return { data, savedAt, error: error && 'failed' }
 }
