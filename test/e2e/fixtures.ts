@@ -5,7 +5,8 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test'
-import { createTestWorkspace, type TestWorkspace } from '../support/workspace'
+import { listWorkspaceUsers } from '../../apps/functions/src/database'
+import { createTestWorkspace, releaseListeners, type TestWorkspace } from '../support/workspace'
 
 export { expect }
 
@@ -63,7 +64,11 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // Playwright requires a destructuring pattern as the first parameter.
   // eslint-disable-next-line no-empty-pattern
-  workspace: async ({}, use) => use(await createTestWorkspace()),
+  workspace: async ({}, use) => {
+    const workspace = await createTestWorkspace()
+    await use(workspace)
+    await releaseListeners(await listWorkspaceUsers(workspace.id))
+  },
 
   pageErrors: [
     async ({ context }, use) => {

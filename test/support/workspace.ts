@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Closing, User } from '@keyday/shared'
+import { getUserRef } from '../../apps/functions/src/database'
 import { LOOPBACK_HOST } from '../../dev/ports'
 import { buildClosing, buildUser } from '../../dev/sample/build-records'
 import { writeAccount, writeWorkspace } from '../../dev/sample/write-records'
@@ -41,4 +42,12 @@ export function buildTeamClosing(
     memberIds: [coordinator.id, agent.id, titleOfficer.id],
     ...fields,
   })
+}
+
+/**
+ * The emulator keeps the listeners of a closed page and runs their queries again on every write.
+ * Once their user is deactivated, the rules deny them and the emulator drops them.
+ */
+export async function releaseListeners(users: { id: string }[]) {
+  await Promise.all(users.map(({ id }) => getUserRef(id).update({ active: false })))
 }
