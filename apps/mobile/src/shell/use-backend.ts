@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react'
 import { callFunction } from '../data/call-function'
 import type { RecordPatch } from '../data/patches'
 import { createId, type Writer } from '../data/writer'
+import { preventUnload } from './prevent-unload'
 import { useActiveSession, useRuntime } from './services'
 
 /** If `patch` is given, the screen shows it at once and reverts it if the call fails. */
@@ -16,10 +17,14 @@ export function useCallServer(): CallServer {
   const { functions } = useRuntime().backend
   const { queries } = useActiveSession()
   return useCallback<CallServer>(
-    (name, input, patch) =>
-      patch
-        ? queries.runOptimistically(patch, () => callFunction(functions, name, input))
-        : callFunction(functions, name, input),
+    (name, input, patch) => {
+      if (!patch) return callFunction(functions, name, input)
+      // The change already looks saved, and unloading the page would abort its request.
+      const allowUnload = preventUnload()
+      return queries
+        .runOptimistically(patch, () => callFunction(functions, name, input))
+        .finally(allowUnload)
+    },
     [functions, queries],
   )
 }
