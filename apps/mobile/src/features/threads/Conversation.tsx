@@ -5,17 +5,16 @@ import {
   type KeyDateName,
   type Message,
   type MessageLink,
-  type Party,
 } from '@keyday/shared'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { EmptyState, ScrollBody } from '../../ui'
 import { ChasePicker } from '../chase/ChasePicker'
-import { isReachable } from '../chase/recipients'
 import type { ClosingRecord } from '../closings/use-closing-record'
 import { PartySheet } from '../parties/PartySheet'
 import { Composer } from './Composer'
 import { MessageList } from './MessageList'
+import { type EditPartyAction, resolvePartyLink } from './party-link'
 import type { QuickAction } from './QuickActions'
 import { SideSheet } from './SideSheet'
 import { useAssistant } from './use-assistant'
@@ -41,7 +40,7 @@ export function Conversation({
   const assistant = useAssistant(record, threadId, messages)
   const composer = useComposer(closingId, routeThreadId, assistant)
   const [sheet, setSheet] = useState<'chase' | 'side' | null>(null)
-  const [partyEditor, setPartyEditor] = useState<{ party?: Party } | null>(null)
+  const [partyEditor, setPartyEditor] = useState<EditPartyAction | null>(null)
   const closeSheet = (): void => setSheet(null)
 
   function runQuickAction(type: QuickAction): void {
@@ -51,10 +50,15 @@ export function Conversation({
   }
 
   function openParty(partyId: string | null): void {
-    const party = record.parties.find(({ id }) => id === partyId)
-    const needsDetails = partyId === null || (party !== undefined && !isReachable(party))
-    if (needsDetails) setPartyEditor({ party })
+    const action = resolvePartyLink(partyId, record, messages)
+    if (action.type === 'editParty') setPartyEditor(action)
+    else if (action.type === 'draftClientUpdate') runQuickAction('clientUpdate')
     else router.push(getSegmentPath(closingId, 'parties', partyId))
+  }
+
+  function resumeClientUpdate(): void {
+    setPartyEditor(null)
+    runQuickAction('clientUpdate')
   }
 
   function openLink({ kind, targetId }: MessageLink): void {
@@ -108,6 +112,7 @@ export function Conversation({
           record={record}
           party={partyEditor.party}
           defaultRole={record.closing.side ?? undefined}
+          onReachable={partyEditor.resumesClientUpdate ? resumeClientUpdate : undefined}
           onClose={() => setPartyEditor(null)}
         />
       )}
