@@ -41,7 +41,7 @@ const STATUS_ACTIONS: Record<
   },
 }
 
-function StatusSheet({
+export function StatusSheet({
   record,
   status,
   onClose,

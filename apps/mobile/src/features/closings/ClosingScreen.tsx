@@ -9,12 +9,14 @@ import {
 } from '@keyday/shared'
 import { router, useLocalSearchParams } from 'expo-router'
 import { type ComponentType, type ReactNode, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { AppScreen } from '../../shell'
 import {
   DetailText,
   HStack,
   IconButton,
   layoutStyles,
+  Notice,
   ProgressBar,
   Segments,
   Text,
@@ -27,8 +29,8 @@ import { PartiesSegment } from '../parties/PartiesSegment'
 import { TasksSegment } from '../tasks/TasksSegment'
 import { MessagesSegment } from '../threads/MessagesSegment'
 import { TimelineSegment } from '../timeline/TimelineSegment'
-import { describeFunding } from './closing-summary'
-import { ClosingMenu } from './ClosingMenu'
+import { describeFunding, isReadyToClose } from './closing-summary'
+import { ClosingMenu, StatusSheet } from './ClosingMenu'
 import { StatusPill } from './StatusPill'
 import { type ClosingRecord, type SegmentProps, useClosingRecord } from './use-closing-record'
 
@@ -40,6 +42,8 @@ const SEGMENTS: Record<ClosingSegment, { label: string; Content: ComponentType<S
   messages: { label: 'Messages', Content: MessagesSegment },
 }
 const SEGMENT_OPTIONS = CLOSING_SEGMENTS.map((value) => ({ value, label: SEGMENTS[value].label }))
+/** Below this window width per unit of font scale, the Active pill would wrap the address. */
+const COMPACT_HEADER_WIDTH = 360
 
 function ClosingProgress({
   record: { closing, tasks, documents },
@@ -74,7 +78,9 @@ function ClosingProgress({
 export function ClosingScreen(): ReactNode {
   const params = useLocalSearchParams<{ closingId: string; segment?: string; item?: string }>()
   const view = useClosingRecord(params.closingId)
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const today = useToday()
+  const { width, fontScale } = useWindowDimensions()
+  const [sheet, setSheet] = useState<'menu' | 'markClosed' | null>(null)
   const record = view.data
   if (!record) return <AppScreen title="Closing" parentPath="/closings" view={view} />
 
@@ -82,6 +88,8 @@ export function ClosingScreen(): ReactNode {
   const { street, locality } = splitAddress(closing.address)
   const segment = CLOSING_SEGMENTS.find((name) => name === params.segment) ?? 'timeline'
   const { Content } = SEGMENTS[segment]
+  const showsStatus = closing.status !== 'active' || width / fontScale >= COMPACT_HEADER_WIDTH
+  const sheetProps = { record, onClose: () => setSheet(null) }
   return (
     <AppScreen
       title={street}
@@ -94,13 +102,21 @@ export function ClosingScreen(): ReactNode {
       view={view}
       actions={
         <>
-          <StatusPill status={closing.status} />
-          <IconButton icon="more" label="Closing menu" onPress={() => setIsMenuOpen(true)} />
+          {showsStatus && <StatusPill status={closing.status} />}
+          <IconButton icon="more" label="Closing menu" onPress={() => setSheet('menu')} />
         </>
       }
     >
       <Toolbar>
         <ClosingProgress record={record} />
+        {isReadyToClose(closing, today) && (
+          <Notice
+            tone="accent"
+            icon="done"
+            message="This closing has funded."
+            action={{ label: 'Mark closed', onPress: () => setSheet('markClosed') }}
+          />
+        )}
         <Segments
           label="Parts of the closing"
           options={SEGMENT_OPTIONS}
@@ -109,7 +125,8 @@ export function ClosingScreen(): ReactNode {
         />
       </Toolbar>
       <Content record={record} focusedId={params.item} />
-      {isMenuOpen && <ClosingMenu record={record} onClose={() => setIsMenuOpen(false)} />}
+      {sheet === 'menu' && <ClosingMenu {...sheetProps} />}
+      {sheet === 'markClosed' && <StatusSheet {...sheetProps} status="closed" />}
     </AppScreen>
   )
 }

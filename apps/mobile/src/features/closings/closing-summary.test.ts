@@ -6,7 +6,12 @@ import {
   buildParty,
   buildTask,
 } from '../../../../../dev/sample/build-records'
-import { describeDeletion, describeFunding, describeOpenItems } from './closing-summary'
+import {
+  describeDeletion,
+  describeFunding,
+  describeOpenItems,
+  isReadyToClose,
+} from './closing-summary'
 
 const closing = buildClosing()
 const emptyRecord = { closing, parties: [], tasks: [], documents: [], threads: [] }
@@ -21,6 +26,15 @@ test.each<[Partial<Closing>, string]>([
   [{ fundingDate: '2027-03-08', status: 'cancelled' }, 'Contract cancelled'],
 ])('describes the funding of %j as %j', (fields, expected) => {
   expect(describeFunding(buildClosing(fields), '2027-03-10')).toBe(expected)
+})
+
+test.each<[Partial<Closing>, boolean]>([
+  [{ fundingDate: '2027-03-10', metDates: ['funding'] }, true],
+  [{ fundingDate: '2027-03-10' }, false],
+  [{ fundingDate: '2027-03-11', metDates: ['funding'] }, false],
+  [{ fundingDate: '2027-03-10', metDates: ['funding'], status: 'closed' }, false],
+])('a closing with %j is ready to close: %s', (fields, expected) => {
+  expect(isReadyToClose(buildClosing(fields), '2027-03-10')).toBe(expected)
 })
 
 test('counts only the items that are still open', () => {

@@ -22,6 +22,18 @@ export function describeFunding(
   return fundingDate < today ? `Funding ${countdown}` : `Funds ${countdown}`
 }
 
+export function isReadyToClose(
+  { status, fundingDate, metDates }: Closing,
+  today: CalendarDate,
+): boolean {
+  return (
+    status === 'active' &&
+    metDates.includes('funding') &&
+    fundingDate !== null &&
+    fundingDate <= today
+  )
+}
+
 function formatNonZeroCounts(...counts: Parameters<typeof formatCount>[]): string {
   return formatList(counts.filter(([count]) => count > 0).map((count) => formatCount(...count)))
 }
