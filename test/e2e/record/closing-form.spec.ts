@@ -23,7 +23,9 @@ test('acceptance 2: a new closing appears in the list, and its appraisal on Toda
   await expect(page.getByRole('heading', { name: '12 Oak St' })).toBeVisible()
 
   await getButton(page, 'Back').click()
-  await expect(page.getByTestId('closing-card')).toHaveText(/12 Oak St.*Active.*Appraisal · Mar 13/)
+  await expect(page.getByTestId('closing-card')).toHaveText(
+    /12 Oak St.*Active.*Appraisal · Mar\u00A013/,
+  )
   await openTab(page, 'Today')
   await expect(getRow(page, 'Appraisal')).toHaveText(/12 Oak St.*In 3 days/)
 })

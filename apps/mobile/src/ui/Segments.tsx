@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { createThemedStyles } from '../theme/theme'
 import { RADIUS, TOUCH_TARGET } from '../theme/tokens'
 import type { Option } from './ChoiceField'
-import { layoutStyles } from './layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -26,44 +25,37 @@ export function Segments<Value extends string>({
   const styles = useStyles()
   const isDense = useWindowDimensions().width / options.length < DENSE_THRESHOLD_WIDTH
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.track}
-      contentContainerStyle={layoutStyles.grow}
-    >
-      <View role="tablist" aria-label={label} style={[layoutStyles.row, layoutStyles.grow]}>
-        {options.map((option) => {
-          const isSelected = option.value === value
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, isDense && styles.dense, isSelected && styles.selected]}
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isDense && styles.dense, isSelected && styles.selected]}
+          >
+            <Text
+              variant={isDense ? 'pill' : 'detail'}
+              weight={isDense ? '500' : '600'}
+              color={isSelected ? 'text' : 'secondary'}
             >
-              <Text
-                variant={isDense ? 'pill' : 'detail'}
-                weight={isDense ? '500' : '600'}
-                color={isSelected ? 'text' : 'secondary'}
-              >
-                {option.label}
-              </Text>
-            </Touchable>
-          )
-        })}
-      </View>
-    </ScrollView>
+              {option.label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Wraps under a large font, because a scrolling track can hide a segment with no visual cue.
   track: {
-    flexGrow: 0,
-    flexShrink: 0,
-    borderRadius: RADIUS.capsule,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: TOUCH_TARGET / 2,
     backgroundColor: colors.field,
   },
   segment: {

@@ -18,6 +18,7 @@ import {
   HStack,
   Icon,
   layoutStyles,
+  preventLineBreaks,
   ProgressBar,
   Text,
   Touchable,
@@ -71,7 +72,7 @@ export const ClosingCard = memo(function ClosingCard({
             {shownDeadline
               ? joinDetails(
                   KEY_DATES[shownDeadline.name].label,
-                  formatShortDate(shownDeadline.date, today),
+                  preventLineBreaks(formatShortDate(shownDeadline.date, today)),
                 )
               : fallbackText}
           </Text>

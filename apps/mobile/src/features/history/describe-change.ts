@@ -12,6 +12,7 @@ import {
   PARTY_ROLE_LABELS,
   type PartyRole,
 } from '@keyday/shared'
+import { preventLineBreaks } from '../../ui/prevent-line-breaks'
 
 export interface HistoryContext {
   today: CalendarDate
@@ -52,7 +53,8 @@ export function formatHistoryValue(
       ? `${formatCount(Math.abs(value), 'day')} ${value < 0 ? 'before' : 'after'}`
       : String(value)
   }
-  if (field === 'dueDate' || isKeyDateField(field)) return formatShortDate(value, context.today)
+  if (field === 'dueDate' || isKeyDateField(field))
+    return preventLineBreaks(formatShortDate(value, context.today))
   switch (field) {
     case 'anchorDate':
       return KEY_DATES[value as KeyDateName].label

@@ -22,9 +22,9 @@ function describeFields(fields: Partial<HistoryEntry>) {
 }
 
 test.each([
-  [null, '2027-03-26', 'Funding: set to Mar 26'],
-  ['2027-03-26', '2028-01-04', 'Funding: moved from Mar 26 to Jan 4, 2028'],
-  ['2027-03-26', null, 'Funding: cleared, was Mar 26'],
+  [null, '2027-03-26', 'Funding: set to Mar\u00A026'],
+  ['2027-03-26', '2028-01-04', 'Funding: moved from Mar\u00A026 to Jan\u00A04,\u00A02028'],
+  ['2027-03-26', null, 'Funding: cleared, was Mar\u00A026'],
 ])('titles a key date change from %j to %j', (from, to, title) => {
   const changes = [{ field: 'fundingDate', from, to }]
   expect(describeFields({ subject: 'keyDate', label: 'Funding', changes })).toEqual({
@@ -52,7 +52,7 @@ test.each<[HistoryChange, string]>([
   [{ field: 'title', from: 'عقد', to: 'مسح' }, 'Title: from “عقد” to “مسح”'],
   [
     { field: 'dueDate', from: '2027-03-18', to: null, itemLabel: 'Wire funds' },
-    'Wire funds: Mar 18 → no date',
+    'Wire funds: Mar\u00A018 → no date',
   ],
 ])('describes the change %j', (change, expected) => {
   expect(describeFields({ changes: [change] }).lines).toEqual([expected])
@@ -62,6 +62,6 @@ test('lists the last values of a removed record', () => {
   const changes = [{ field: 'dueDate', from: '2027-03-18', to: null }]
   expect(describeFields({ action: 'removed', changes })).toEqual({
     title: 'Removed task “Survey”',
-    lines: ['Due: Mar 18'],
+    lines: ['Due: Mar\u00A018'],
   })
 })

@@ -9,16 +9,12 @@ import {
   type TaskDeadline,
   toCalendarDate,
 } from '@keyday/shared'
+import { preventLineBreaks } from '../../ui/prevent-line-breaks'
 import type { DocumentItem, ReplyItem } from './today-data'
-
-const NON_BREAKING_SPACE = '\u00A0'
 
 /** A line can wrap inside `text` or between `phrases`, but not inside a phrase. */
 function joinPhrases(text: string, ...phrases: (string | false | null)[]): string {
-  return joinDetails(
-    text,
-    ...phrases.map((phrase) => phrase && phrase.replaceAll(' ', NON_BREAKING_SPACE)),
-  )
+  return joinDetails(text, ...phrases.map((phrase) => phrase && preventLineBreaks(phrase)))
 }
 
 export function describeKeyDate({ openItemCount }: KeyDateDeadline, street: string): string {
