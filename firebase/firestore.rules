@@ -301,11 +301,13 @@ service cloud.firestore {
         allow create: if isNewThread(request.resource.data, closingId, threadId);
       }
 
+      // A write that waited for a reply's transaction is older than that reply, and must not clear it.
       match /threadReads/{threadReadId} {
         allow update: if isSignedInAs(resource.data.userId)
           && canView(resource.data)
           && changesOnly(['lastReadAt', 'unreadCount'])
           && request.resource.data.lastReadAt == request.time
+          && resource.data.lastMessageAt <= request.time
           && request.resource.data.unreadCount == 0;
       }
     }

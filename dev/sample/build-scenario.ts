@@ -7,6 +7,7 @@ import {
   type ClosingContents,
   countDays,
   getChecklistKey,
+  type HistoryEntry,
   isOverdue,
   listKeyDeadlines,
   type Party,
@@ -122,4 +123,45 @@ export function buildScenario(scenario: Scenario, today: CalendarDate): ClosingC
     )
   })
   return contents
+}
+
+/** Returns the history entries of the scenario's completed tasks and uploaded documents. */
+export function buildHistory({ tasks, documents }: ClosingContents): HistoryEntry[] {
+  const events = [
+    ...tasks.map(
+      ({ id, title, assigneeId, doneAt }) =>
+        ({
+          id,
+          subject: 'task',
+          action: 'completed',
+          label: title,
+          userId: assigneeId,
+          createdAt: doneAt,
+        }) as const,
+    ),
+    ...documents.map(
+      ({ id, name, uploadedBy, uploadedAt }) =>
+        ({
+          id,
+          subject: 'document',
+          action: 'uploaded',
+          label: name,
+          userId: uploadedBy,
+          createdAt: uploadedAt,
+        }) as const,
+    ),
+  ]
+  return events.flatMap(({ userId, createdAt, ...event }) =>
+    userId && createdAt
+      ? {
+          ...event,
+          userId,
+          createdAt,
+          subjectId: event.id,
+          changes: [],
+          reason: null,
+          origin: null,
+        }
+      : [],
+  )
 }

@@ -13,7 +13,7 @@ import { assistantReply } from '../../apps/functions/src/threads/assistant-reply
 import { writeStoredFile } from '../server/file-server'
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD, SAMPLE_WORKSPACE } from './accounts'
 import { buildThread, buildUser } from './build-records'
-import { buildScenario } from './build-scenario'
+import { buildHistory, buildScenario } from './build-scenario'
 import { type Scenario, SCENARIOS } from './scenarios'
 import { writeAccount, writeClosing, writeWorkspace } from './write-records'
 
@@ -54,7 +54,8 @@ function buildThreadRequest(
 async function loadScenario(scenario: Scenario, filesDirectory: string): Promise<void> {
   const contents = buildScenario(scenario, toCalendarDate(Date.now()))
   await attachSampleFiles(contents, filesDirectory)
-  const { closing, ...children } = contents
+  const { closing, ...items } = contents
+  const children = { ...items, history: buildHistory(contents) }
   const request = buildThreadRequest(scenario, contents)
   if (!request) return writeClosing(closing, children)
 

@@ -1,6 +1,8 @@
 import { getSegmentPath } from '@keyday/shared'
+import { buildTask } from '../../../dev/sample/build-records'
 import { writeClosing } from '../../../dev/sample/write-records'
 import { buildTeamClosing } from '../../support/workspace'
+import { getDateFromToday } from '../dates'
 import { expect, getButton, getRow, getSheet, signIn } from '../fixtures'
 import { getField, test } from './support'
 
@@ -42,4 +44,24 @@ test('a checklist that is applied again offers only the unticked item', async ({
 
   await expect(getSheet(page).getByRole('checkbox')).toHaveText([/^Option fee due/])
   await expect(getButton(page, 'Add 1 item')).toBeEnabled()
+})
+
+test('Catch up completes overdue tasks but leaves a contract deadline open', async ({
+  page,
+  workspace,
+}) => {
+  const closing = buildTeamClosing(workspace)
+  const dueDate = getDateFromToday(-2)
+  const tasks = [
+    buildTask(closing, { dueDate, title: 'Open title' }),
+    buildTask(closing, { dueDate, title: 'Welcome the client' }),
+    buildTask(closing, { dueDate, title: 'Earnest money due', contractDeadline: true }),
+  ]
+  await writeClosing(closing, { tasks })
+  await signIn(page, workspace.agent, getSegmentPath(closing.id, 'tasks'))
+
+  await getButton(page, 'Catch up').click()
+  await getButton(page, 'Mark 2 tasks done').click()
+
+  await expect(getRow(page, '2 days late')).toHaveText([/Earnest money due/])
 })

@@ -73,6 +73,9 @@ export function getThreadReadPath(userId) {
   return `${CLOSING_PATH}/threadReads/${getThreadReadId(STORED_ID, userId)}`
 }
 
+/** Its `lastMessageAt` is later than the time of any request. */
+export const NEWER_THREAD_READ_PATH = `${CLOSING_PATH}/threadReads/newer_coordinator`
+
 function listClosingEntries(closing) {
   const thread = buildThread(closing, OWNED_FIELDS)
   const message = buildTextMessage(thread, { author: 'assistant' })
@@ -120,6 +123,7 @@ export const FIXTURES = new Map(
     ...[CLOSING, CLOSED_CLOSING, DELETING_CLOSING].flatMap(listClosingEntries),
     [`closings/${CLOSED_CLOSING.id}/parties/otherClosingParty`, buildParty(CLOSED_CLOSING)],
     ...TOMBSTONE_PATHS.map((path) => [path, {}]),
+    [NEWER_THREAD_READ_PATH, { ...buildThreadRead(CLOSING, 'coordinator'), lastMessageAt: Date.parse('2999-01-01') }],
     ...UNKNOWN_COLLECTION_PATHS.map((path) => [
       `${path}/${STORED_ID}`,
       buildTask(CLOSING, OWNED_FIELDS),

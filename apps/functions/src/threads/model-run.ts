@@ -13,7 +13,6 @@ import {
   type DraftMessage,
   getErrorMessage,
   KeydayError,
-  LIMITS,
 } from '@keyday/shared'
 import type { ClosingTransaction } from '../callable/closing-transaction'
 import { defineClosingCallable } from '../callable/define-closing-callable'

@@ -8,7 +8,7 @@ import {
   type ThreadRead,
   type User,
 } from '@keyday/shared'
-import { FieldValue } from 'firebase-admin/firestore'
+import { FieldValue, type PartialWithFieldValue } from 'firebase-admin/firestore'
 import type { ClosingTransaction } from '../callable/closing-transaction'
 import { listWorkspaceUsers } from '../database'
 
@@ -33,7 +33,7 @@ function changeUnreadCount(
   transaction: ClosingTransaction,
   threadReadId: string,
   delta: number,
-  fields: Partial<ThreadRead> = {},
+  fields: PartialWithFieldValue<ThreadRead> = {},
 ): void {
   transaction.firestoreTransaction.set(
     transaction.getCollection('threadReads').doc(threadReadId),
@@ -57,7 +57,7 @@ export function incrementUnreadCounts(
       threadId: thread.id,
       userId: user.id,
       threadTitle: thread.title,
-      lastMessageAt: now,
+      lastMessageAt: FieldValue.serverTimestamp(),
       lastReadAt: threadRead?.lastReadAt ?? now - 1,
     })
   }

@@ -54,7 +54,6 @@ export const closingDetailsSchema = z.object({
   purchasePriceCents: z.int().min(0).max(LIMITS.priceCents, 'Enter a price below $10 billion.'),
   side: z.enum(SIDES).nullable(),
 })
-export type ClosingDetails = z.infer<typeof closingDetailsSchema>
 
 export const closingFieldsSchema = z.object({
   ...closingDetailsSchema.shape,

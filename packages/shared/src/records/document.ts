@@ -44,7 +44,6 @@ export const storedFileSchema = z.object({
   mimeType: mimeTypeSchema,
   sizeBytes: z.int().min(1, EMPTY_FILE_MESSAGE).max(LIMITS.fileBytes, FILE_TOO_LARGE_MESSAGE),
 })
-export type StoredFile = z.infer<typeof storedFileSchema>
 
 export const documentFieldsSchema = z.object({
   name: createLineSchema('a document name'),

@@ -1,11 +1,9 @@
 import { CLOSING_STATUS_LABELS, type ClosingStatus, getClosingPath } from '@keyday/shared'
 import { usePathname } from 'expo-router'
 import { type ReactNode, useState } from 'react'
-import { AppScreen, openFromList } from '../../shell'
+import { AppScreen } from '../../shell'
 import {
-  Button,
   createOptions,
-  EmptyState,
   IconButton,
   Segments,
   Skeleton,
@@ -14,49 +12,8 @@ import {
   VirtualList,
 } from '../../ui'
 import { ClosingCard } from './ClosingCard'
+import { EmptyList, openNewClosing } from './EmptyList'
 import { useClosingList } from './use-closing-list'
-
-function openNewClosing(): void {
-  openFromList('/closings/new')
-}
-
-function EmptyList({
-  status,
-  isSearching,
-}: {
-  status: ClosingStatus
-  isSearching: boolean
-}): ReactNode {
-  if (isSearching) {
-    return (
-      <EmptyState
-        icon="notFound"
-        tone="neutral"
-        title="No matches"
-        message={`No ${status} closing has that address. Try fewer words or another filter.`}
-      />
-    )
-  }
-  if (status !== 'active') {
-    return (
-      <EmptyState
-        icon="house"
-        tone="neutral"
-        title={`No ${status} files`}
-        message={`A closing moves here when it is marked ${status}.`}
-      />
-    )
-  }
-  return (
-    <EmptyState
-      icon="house"
-      title="No closings yet"
-      message="Add the address and key dates, and Keyday sets up the checklist."
-    >
-      <Button icon="add" label="Create a closing" needsConnection onPress={openNewClosing} />
-    </EmptyState>
-  )
-}
 
 export function ClosingsScreen(): ReactNode {
   const pathname = usePathname()

@@ -57,7 +57,7 @@ function RequestCard({
   return (
     <Card>
       <Row
-        title={owingParty ?? 'No party chosen'}
+        title={owingParty ? `From ${owingParty}` : 'No party chosen'}
         detail={joinDetails(
           `Added ${formatInstant(createdAt, today)}`,
           lastChasedAt !== null && `Last chased ${formatInstant(lastChasedAt, today)}`,

@@ -1,8 +1,6 @@
 import { type ClosingDocument, formatInstant, KeydayError } from '@keyday/shared'
-import { type ReactNode, useEffect, useState } from 'react'
-import { Image } from 'react-native'
+import type { ReactNode } from 'react'
 import { useRuntime, useUserLabel } from '../../shell'
-import { createThemedStyles } from '../../theme/theme'
 import {
   Button,
   Card,
@@ -15,6 +13,7 @@ import {
 } from '../../ui'
 import { NO_FILE_STORE_MESSAGE } from '../uploads/uploads-context'
 import { describeFile } from './describe-document'
+import { FilePreview } from './FilePreview'
 import { openFile } from './open-file'
 
 export function FileCard({
@@ -24,19 +23,12 @@ export function FileCard({
   document: ClosingDocument
   fileKey: string
 }): ReactNode {
-  const styles = useStyles()
   const { fileStore } = useRuntime()
   const today = useToday()
   const getUserLabel = useUserLabel()
   const opening = useAsyncAction()
-  const [imageUrl, setImageUrl] = useState<string | null>(null)
   const { name, mimeType, uploadedBy, uploadedAt } = document
   const isImage = mimeType !== 'application/pdf'
-
-  useEffect(() => {
-    // The inline preview is optional. Open reports any failure.
-    if (isImage) fileStore?.getUrl(fileKey).then(setImageUrl, () => {})
-  }, [fileStore, fileKey, isImage])
 
   async function openDocument(): Promise<void> {
     const url = await fileStore?.getUrl(fileKey).catch(() => null)
@@ -68,13 +60,13 @@ export function FileCard({
             )
           }
         />
-        {imageUrl !== null && (
-          <Image
-            aria-label={`Preview of ${name}`}
-            source={{ uri: imageUrl }}
-            resizeMode="contain"
-            onError={() => setImageUrl(null)}
-            style={styles.preview}
+        {fileStore && (
+          <FilePreview
+            fileStore={fileStore}
+            fileKey={fileKey}
+            name={name}
+            isImage={isImage}
+            onOpen={() => opening.run(openDocument)}
           />
         )}
       </Card>
@@ -83,7 +75,3 @@ export function FileCard({
     </>
   )
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  preview: { height: 320, backgroundColor: colors.field },
-}))

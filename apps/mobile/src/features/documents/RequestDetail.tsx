@@ -1,9 +1,7 @@
 import { type CalendarDate, isOverdue } from '@keyday/shared'
 import type { ReactNode } from 'react'
-import { DetailText, useToday } from '../../ui'
+import { DetailText, preventLineBreaks, useToday } from '../../ui'
 import { describeNeededBy } from './describe-document'
-
-const NON_BREAKING_SPACE = '\u00A0'
 
 /** Renders `text` followed by the needed-by date, which is red once it has passed. */
 export function RequestDetail({
@@ -19,7 +17,7 @@ export function RequestDetail({
     <>
       {text && `${text} · `}
       <DetailText color={isOverdue(dueDate, today) ? 'late' : 'secondary'}>
-        {describeNeededBy(dueDate, today).replaceAll(' ', NON_BREAKING_SPACE)}
+        {preventLineBreaks(describeNeededBy(dueDate, today))}
       </DetailText>
     </>
   )

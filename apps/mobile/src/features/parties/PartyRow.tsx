@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native'
 import { useInlineAction } from '../../shell'
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens'
 import {
+  Avatar,
   DetailText,
   Icon,
   IconButton,
@@ -35,7 +36,7 @@ function ContactLink({ icon, label, accessibilityLabel, onPress }: ContactLinkPr
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={[layoutStyles.row, styles.link]}
+      style={[layoutStyles.row, styles.link, icon === 'mail' && layoutStyles.shrink]}
     >
       <Icon name={icon} color="accent" size={16} />
       <DetailText color="accent" weight="500" numberOfLines={1} style={layoutStyles.shrink}>
@@ -61,6 +62,7 @@ export function PartyRow({ party, isHighlighted, onEdit }: PartyRowProps): React
     <>
       <Row
         title={name}
+        leading={<Avatar name={name} tone="neutral" />}
         detail={joinDetails(PARTY_ROLE_LABELS[role], !hasContactDetails && 'No contact details')}
         trailingControl={
           <>
@@ -87,7 +89,7 @@ export function PartyRow({ party, isHighlighted, onEdit }: PartyRowProps): React
         )}
       </Row>
       {hasContactDetails && (
-        <View style={[layoutStyles.row, layoutStyles.wrap, styles.contacts]}>
+        <View style={[layoutStyles.row, styles.contacts]}>
           {phone !== null && (
             <ContactLink
               icon="phone"

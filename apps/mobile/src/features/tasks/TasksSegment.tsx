@@ -15,8 +15,9 @@ import {
 } from '../../ui'
 import { ApplyChecklistSheet } from '../checklists/ApplyChecklistSheet'
 import type { SegmentProps } from '../closings/use-closing-record'
+import { CompleteTasksSheet } from './CompleteTasksSheet'
 import { QuickAddTask } from './QuickAddTask'
-import { groupTasks } from './task-groups'
+import { groupTasks, OVERDUE_TITLE } from './task-groups'
 import { TaskRow } from './TaskRow'
 import { TaskSheet } from './TaskSheet'
 
@@ -29,9 +30,22 @@ export function TasksSegment({ record, focusedId }: SegmentProps): ReactNode {
   const [editedTask, setEditedTask] = useState<Task | null>(null)
   const [createdTaskId, setCreatedTaskId] = useState<string>()
   const [isChecklistOpen, setIsChecklistOpen] = useState(false)
+  const [reviewedTasks, setReviewedTasks] = useState<Task[] | null>(null)
   const hasTasks = record.tasks.length > 0
   const tasks = record.tasks.filter(({ assigneeId }) => scope === 'all' || assigneeId === user.id)
   const highlightedId = createdTaskId ?? focusedId
+  const sections = groupTasks(tasks, today).map(({ title, items }) => ({
+    title,
+    items,
+    action: title === OVERDUE_TITLE && items.length > 1 && (
+      <Button
+        variant="plain"
+        label="Catch up"
+        needsConnection
+        onPress={() => setReviewedTasks(items)}
+      />
+    ),
+  }))
 
   const checklistButton = (
     <Button
@@ -62,7 +76,7 @@ export function TasksSegment({ record, focusedId }: SegmentProps): ReactNode {
         <QuickAddTask record={record} onCreated={setCreatedTaskId} />
       </Toolbar>
       <CardList
-        sections={groupTasks(tasks, today)}
+        sections={sections}
         getKey={({ id }) => id}
         renderItem={(task) => (
           <TaskRow task={task} isHighlighted={task.id === highlightedId} onEdit={setEditedTask} />
@@ -89,6 +103,9 @@ export function TasksSegment({ record, focusedId }: SegmentProps): ReactNode {
       />
       {editedTask && (
         <TaskSheet record={record} task={editedTask} onClose={() => setEditedTask(null)} />
+      )}
+      {reviewedTasks && (
+        <CompleteTasksSheet tasks={reviewedTasks} onClose={() => setReviewedTasks(null)} />
       )}
       {isChecklistOpen && (
         <ApplyChecklistSheet record={record} onClose={() => setIsChecklistOpen(false)} />

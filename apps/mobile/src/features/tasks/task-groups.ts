@@ -1,5 +1,7 @@
 import { type CalendarDate, compareByDueDate, isOverdue, type Task } from '@keyday/shared'
 
+export const OVERDUE_TITLE = 'Overdue'
+
 export function groupTasks(tasks: Task[], today: CalendarDate): { title: string; items: Task[] }[] {
   const openTasks = tasks.filter(({ done }) => !done).sort(compareByDueDate)
   const doneTasks = tasks
@@ -13,7 +15,7 @@ export function groupTasks(tasks: Task[], today: CalendarDate): { title: string;
     ]
   }
   return [
-    { title: 'Overdue', items: openTasks.filter(({ dueDate }) => isOverdue(dueDate, today)) },
+    { title: OVERDUE_TITLE, items: openTasks.filter(({ dueDate }) => isOverdue(dueDate, today)) },
     {
       title: 'Upcoming',
       items: openTasks.filter(({ dueDate }) => dueDate !== null && dueDate >= today),

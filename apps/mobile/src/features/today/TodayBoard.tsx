@@ -12,7 +12,6 @@ import type { SectionItems, TodayItem } from './today-data'
 import {
   collapseSections,
   countItems,
-  filterByDay,
   SECTION_NAMES,
   type SectionName,
   SECTIONS,
