@@ -3,7 +3,14 @@ import { canEditKeyDate, KEY_DATE_NAMES, KEY_DATES } from '@keyday/shared'
 import { arrayUnion, deleteField, serverTimestamp } from 'firebase/firestore'
 import { buildCase, buildDataCase, buildFieldCases } from '../support/build-cases'
 import { OTHER_WORKSPACE_ID, USERS } from '../support/callers'
-import { CLOSING, CLOSING_PATH, FIXTURES, NEWER_THREAD_READ_PATH, STORED_ID, WORKSPACE_PATH } from '../support/fixtures'
+import {
+  CLOSING,
+  CLOSING_PATH,
+  FIXTURES,
+  NEWER_THREAD_READ_PATH,
+  STORED_ID,
+  WORKSPACE_PATH,
+} from '../support/fixtures'
 import {
   buildChecklistCreate,
   buildChecklistUpdate,

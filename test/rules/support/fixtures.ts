@@ -123,7 +123,10 @@ export const FIXTURES = new Map(
     ...[CLOSING, CLOSED_CLOSING, DELETING_CLOSING].flatMap(listClosingEntries),
     [`closings/${CLOSED_CLOSING.id}/parties/otherClosingParty`, buildParty(CLOSED_CLOSING)],
     ...TOMBSTONE_PATHS.map((path) => [path, {}]),
-    [NEWER_THREAD_READ_PATH, { ...buildThreadRead(CLOSING, 'coordinator'), lastMessageAt: Date.parse('2999-01-01') }],
+    [
+      NEWER_THREAD_READ_PATH,
+      { ...buildThreadRead(CLOSING, 'coordinator'), lastMessageAt: Date.parse('2999-01-01') },
+    ],
     ...UNKNOWN_COLLECTION_PATHS.map((path) => [
       `${path}/${STORED_ID}`,
       buildTask(CLOSING, OWNED_FIELDS),

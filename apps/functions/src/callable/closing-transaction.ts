@@ -1,8 +1,8 @@
 import {
+  type Anchor,
   type ChildCollection,
   type ChildRecords,
   type Closing,
-  type ClosingContents,
   type ClosingItems,
   encodeFields,
   getAccessFields,
@@ -58,17 +58,23 @@ export class ClosingTransaction {
     return decodeDocuments(await this.firestoreTransaction.get(query))
   }
 
-  async loadItems(): Promise<ClosingItems> {
-    const [tasks, documents] = await Promise.all([
-      this.listChildren('tasks'),
-      this.listChildren('documents'),
-    ])
-    return { closing: this.closing, tasks, documents }
+  /** Returns the records that exist among `ids`. */
+  async findChildren<Name extends ChildCollection>(
+    collection: Name,
+    ids: string[],
+  ): Promise<ChildRecords[Name][]> {
+    if (ids.length === 0) return []
+    const refs = [...new Set(ids)].map((id) => this.getCollection(collection).doc(id))
+    const snapshots = await this.firestoreTransaction.getAll(...refs)
+    return snapshots.flatMap((snapshot) => decodeDocument<ChildRecords[Name]>(snapshot) ?? [])
   }
 
-  async loadContents(): Promise<ClosingContents> {
-    const [items, parties] = await Promise.all([this.loadItems(), this.listChildren('parties')])
-    return { ...items, parties }
+  async loadItems(filter: Partial<Anchor> = {}): Promise<ClosingItems> {
+    const [tasks, documents] = await Promise.all([
+      this.listChildren('tasks', filter),
+      this.listChildren('documents', filter),
+    ])
+    return { closing: this.closing, tasks, documents }
   }
 
   /** Returns the ownership and access fields of a record that the caller creates now. */

@@ -1,9 +1,12 @@
 import {
+  type ClosingDates,
+  type ClosingItems,
   DATE_MOVE_CONFLICT_MESSAGE,
   type DateMove,
   getDateMoveError,
   hasFields,
   type HistoryChange,
+  KEY_DATE_NAMES,
   KEY_DATES,
   KeydayError,
   type MovedItem,
@@ -38,10 +41,21 @@ function recordMove(transaction: ClosingTransaction, move: DateMove, reason: str
   }
 }
 
+/** Most moves change one key date, and need only the items that are anchored to it. */
+function loadAffectedItems(
+  transaction: ClosingTransaction,
+  changes: Partial<ClosingDates>,
+): Promise<ClosingItems> {
+  const anchorDate = KEY_DATE_NAMES.find((name) => KEY_DATES[name].field in changes)
+  return transaction.loadItems(
+    anchorDate && Object.keys(changes).length === 1 ? { anchorDate } : {},
+  )
+}
+
 export const moveDates = defineClosingCallable(
   'moveDates',
   async ({ changes, fingerprint, reason }, transaction) => {
-    const move = planDateMove(await transaction.loadItems(), changes)
+    const move = planDateMove(await loadAffectedItems(transaction, changes), changes)
     if (!hasFields(move.changes)) return
 
     const error = getDateMoveError(transaction.caller.role, move)

@@ -1,5 +1,7 @@
 import {
+  type ClosingContents,
   type ClosingDocument,
+  type DraftFact,
   type DraftMessage,
   findStaleReason,
   getChaseCooldownMs,
@@ -47,18 +49,32 @@ export async function discardPendingDraft(
   await resolveDraft(transaction, draft, chasedDocuments, null)
 }
 
+async function loadReferencedRecords(
+  transaction: ClosingTransaction,
+  { draftRecipients, draftFacts, draftDocumentIds }: DraftMessage,
+): Promise<ClosingContents> {
+  const listTargetIds = (...kinds: DraftFact['kind'][]): string[] =>
+    draftFacts.filter(({ kind }) => kinds.includes(kind)).map(({ targetId }) => targetId)
+  const partyIds = draftRecipients.map(({ partyId }) => partyId)
+  const documentIds = [...draftDocumentIds, ...listTargetIds('documentState', 'documentDueDate')]
+  const [parties, tasks, documents] = await Promise.all([
+    transaction.findChildren('parties', partyIds),
+    transaction.findChildren('tasks', listTargetIds('taskDueDate')),
+    transaction.findChildren('documents', documentIds),
+  ])
+  return { closing: transaction.closing, parties, tasks, documents }
+}
+
 export const approveDraft = defineClosingCallable(
   'approveDraft',
   async ({ messageId, expectedRevision, approvalId }, transaction) => {
     const { caller, now } = transaction
-    const [draft, contents] = await Promise.all([
-      requireDraft(transaction, messageId),
-      transaction.loadContents(),
-    ])
+    const draft = await requireDraft(transaction, messageId)
     if (draft.approval?.id === approvalId && draft.approval.userId === caller.id) return
     assertPending(draft)
     assertRevision(draft, expectedRevision)
     assertNoBankDetails(draft)
+    const contents = await loadReferencedRecords(transaction, draft)
     const staleReason = findStaleReason(draft, contents)
     if (staleReason) throw new KeydayError('aborted', staleReason)
     const chasedDocuments = contents.documents.filter(({ id }) =>

@@ -1,5 +1,11 @@
 import type { AssistantContext } from '@keyday/assistant'
-import { LIMITS, type Message, type User, type Workspace } from '@keyday/shared'
+import {
+  type AssistantRequest,
+  LIMITS,
+  type Message,
+  type User,
+  type Workspace,
+} from '@keyday/shared'
 import type { ClosingTransaction } from '../callable/closing-transaction'
 import { decodeDocument, decodeDocuments, getClosingRef, getWorkspaceRef } from '../database'
 import { listRemovedParties } from '../parties/edit-party'
@@ -10,14 +16,16 @@ type AssistantRecords = Pick<
   'parties' | 'tasks' | 'documents' | 'removedParties' | 'workspaceName'
 >
 
+/** Skips the records that a request of this `type` never uses. */
 export async function loadAssistantRecords(
   transaction: ClosingTransaction,
+  { type }: AssistantRequest,
 ): Promise<AssistantRecords> {
   const [parties, tasks, documents, removedParties, workspace] = await Promise.all([
     transaction.listChildren('parties'),
-    transaction.listChildren('tasks', { done: false }),
-    transaction.listChildren('documents'),
-    listRemovedParties(transaction),
+    type === 'chase' ? [] : transaction.listChildren('tasks', { done: false }),
+    transaction.listChildren('documents', type === 'whatsLeft' ? { status: 'requested' } : {}),
+    type === 'whatsLeft' ? [] : listRemovedParties(transaction),
     getWorkspaceRef(transaction.closing.workspaceId)
       .get()
       .then(decodeDocument<Workspace>),

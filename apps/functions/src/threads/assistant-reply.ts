@@ -57,7 +57,7 @@ async function startRun(input: Input, transaction: ClosingTransaction): Promise<
       transaction.findChild('threads', threadId),
       transaction.findChild('messages', requestMessageId),
       transaction.findChild('messages', runId),
-      loadAssistantRecords(transaction),
+      loadAssistantRecords(transaction, request),
       loadThreadReaders(transaction, threadId),
       listRecentRequestTimes(transaction),
     ])

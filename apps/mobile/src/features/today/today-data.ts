@@ -34,19 +34,31 @@ export interface TodaySources extends DeadlineSources {
   threadReads: ThreadRead[]
 }
 
-export function buildTodayData(sources: TodaySources, today: CalendarDate): TodayData {
-  const { closings, documents, threads, threadReads } = sources
+export function listDocumentItems({
+  closings,
+  documents,
+}: Pick<TodaySources, 'closings' | 'documents'>): DocumentItem[] {
   const creationTimes = new Map(
     documents.map(({ closingId, id, createdAt }) => [`${closingId}/${id}`, createdAt]),
   )
+  return listOutstandingDocuments(closings, documents).map((document) => ({
+    ...document,
+    kind: 'document',
+    createdAt: creationTimes.get(`${document.closingId}/${document.id}`),
+  }))
+}
+
+/** Pass `documents` to reuse rows that a change to a task or thread does not affect. */
+export function buildTodayData(
+  sources: TodaySources,
+  today: CalendarDate,
+  documents = listDocumentItems(sources),
+): TodayData {
+  const { closings, threads, threadReads } = sources
   return {
     closings: closings.map(({ id, address }) => ({ id, street: getStreet(address) })),
     deadlines: listDeadlines(sources, today),
-    documents: listOutstandingDocuments(closings, documents).map((document) => ({
-      ...document,
-      kind: 'document',
-      createdAt: creationTimes.get(`${document.closingId}/${document.id}`),
-    })),
+    documents,
     replies: listAwaitingReplies(closings, threads, threadReads).map((reply) => ({
       ...reply,
       kind: 'reply',

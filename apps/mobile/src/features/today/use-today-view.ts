@@ -14,7 +14,7 @@ import {
   type ViewState,
 } from '../../shell'
 import { useToday } from '../../ui'
-import { buildTodayData, type TodayData } from './today-data'
+import { buildTodayData, listDocumentItems, type TodayData } from './today-data'
 
 /** Runs five queries, however many closings there are. */
 export function useTodayView(isEnabled = true): ViewState<TodayData> {
@@ -31,14 +31,16 @@ export function useTodayView(isEnabled = true): ViewState<TodayData> {
   const documents = documentsQuery.records
   const threads = threadsQuery.records
   const threadReads = threadReadsQuery.records
+  const liveDocuments = useMemo(
+    () => closings && documents && listDocumentItems({ closings, documents }),
+    [closings, documents],
+  )
   const liveData = useMemo(() => {
-    if (!closings || !tasks || !documents || !threads || !threadReads) return null
-    const { documents: documentItems, ...otherData } = buildTodayData(
-      { closings, tasks, documents, threads, threadReads },
-      today,
-    )
+    if (!closings || !tasks || !documents || !threads || !threadReads || !liveDocuments) return null
+    const sources = { closings, tasks, documents, threads, threadReads }
+    const { documents: documentItems, ...otherData } = buildTodayData(sources, today, liveDocuments)
     return { documentItems, otherData }
-  }, [closings, tasks, documents, threads, threadReads, today])
+  }, [closings, tasks, documents, threads, threadReads, liveDocuments, today])
 
   const error = findQueryError(
     closingsQuery,
