@@ -72,11 +72,11 @@ test("a dropped file opens byte for byte in a teammate's browser", async ({
   await getButton(page, 'Upload').click()
 
   await getRow(teammatePage, 'Title commitment').click()
-  const [viewerRequest] = await Promise.all([
-    teammatePage.context().waitForEvent('request', (request) => request.isNavigationRequest()),
+  const [viewerPage] = await Promise.all([
+    teammatePage.waitForEvent('popup'),
     getButton(teammatePage, 'Open').click(),
   ])
-  const response = await teammatePage.request.get(viewerRequest.url())
+  const response = await teammatePage.request.get(viewerPage.url())
   expect(response.headers()['content-type']).toBe('application/pdf')
   expect(await response.body()).toEqual(pdf.buffer)
 })

@@ -2,7 +2,6 @@ import { getSegmentPath } from '@keyday/shared'
 import { buildTask } from '../../../dev/sample/build-records'
 import { writeClosing } from '../../../dev/sample/write-records'
 import { buildTeamClosing } from '../../support/workspace'
-import { getDateFromToday } from '../dates'
 import { expect, getButton, getRow, getSheet, signIn } from '../fixtures'
 import { getField, test } from './support'
 
@@ -51,7 +50,7 @@ test('Catch up completes overdue tasks but leaves a contract deadline open', asy
   workspace,
 }) => {
   const closing = buildTeamClosing(workspace)
-  const dueDate = getDateFromToday(-2)
+  const dueDate = '2027-03-08'
   const tasks = [
     buildTask(closing, { dueDate, title: 'Open title' }),
     buildTask(closing, { dueDate, title: 'Welcome the client' }),

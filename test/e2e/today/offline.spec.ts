@@ -115,3 +115,20 @@ test('losing access to a closing wipes its saved copies', async ({ page, workspa
   await expect(getText(page, 'Nothing needs attention.')).toBeVisible()
   await expect.poll(() => readCacheText(page)).not.toMatch(/Tern Hollow|Book the inspection/)
 })
+
+test('a launch wipes a saved list that holds a closed file the user has lost', async ({
+  page,
+  workspace,
+}) => {
+  const closing = buildTeamClosing(workspace, { address: '9 Elm St', status: 'closed' })
+  await writeClosing(closing)
+  await signIn(page, workspace.agent, '/closings')
+  await page.getByRole('tab', { name: 'Closed' }).click()
+  await waitForCachedView(page, 'closings:closed')
+  await page.goto('about:blank')
+
+  await getClosingRef(closing.id).update({ memberIds: [workspace.coordinator.id] })
+  await page.goto('/')
+
+  await expect.poll(() => readCacheText(page)).not.toContain('9 Elm St')
+})
