@@ -12,13 +12,14 @@ import {
 import { Button, CardList, EmptyState } from '../../ui'
 import { ThreadRow } from './ThreadRow'
 
+export const THREADS_VIEW_NAME = 'threads'
 const PAGE_SIZE = 30
 
 export function ThreadsScreen(): ReactNode {
   const { user } = useActiveSession()
   const pathname = usePathname()
   const { records, error, loadMore } = usePagedQuery(queryAllThreads(user), PAGE_SIZE)
-  const view = useCachedView('threads', records, error)
+  const view = useCachedView(THREADS_VIEW_NAME, records, error)
   return (
     <AppScreen title="Threads" view={view}>
       <CardList
